@@ -1,0 +1,80 @@
+import type { Book } from '../book/Book';
+import type { Split } from '../book/entries';
+import type { FieldProblem } from '../records/fields';
+import type { BookRecord, Collection } from '../records/schema';
+import type { Editor } from '../records/stamps';
+import type { Day } from '../time/days';
+import { Draft, Refused } from './Draft';
+
+export type RefusalReason =
+  | FieldProblem
+  | 'gone'
+  | 'dateInFuture'
+  | 'collectionBeforeDue'
+  | 'dueAfterCollection'
+  | 'duePaid'
+  | 'fundEmpty'
+  | 'dueInUse'
+  | 'duePartiesFixed'
+  | 'collectionDueFixed'
+  | 'creditFixed'
+  | 'shopMarketFixed'
+  | 'shopInUse'
+  | 'srInUse'
+  | 'teamInUse'
+  | 'marketInUse'
+  | 'marketHasOpenDues'
+  | 'marketArchived'
+  | 'sameMarket'
+  | 'nothingChosen'
+  | 'nothingToAccept';
+
+export interface Refusal {
+  readonly reason: RefusalReason;
+  /** The form field that the message belongs beside. */
+  readonly field?: string;
+  /** The date that the message names. */
+  readonly day?: Day;
+}
+
+/** Something that a person must confirm before the change is saved. */
+export type Caution =
+  | {
+      readonly kind: 'paymentMoves';
+      readonly source: Collection['source'];
+      readonly shopId: string;
+      readonly srId: string;
+      readonly date: Day;
+      readonly before: Split;
+      readonly after: Split;
+    }
+  | { readonly kind: 'duplicateAllocation'; readonly teamId: string; readonly date: Day }
+  | { readonly kind: 'cashBelowZero'; readonly marketId: string; readonly cashInHand: number };
+
+/** One action. It reads the book and writes only to the draft; it returns its main record's id. */
+export type Command = (draft: Draft) => string;
+
+export interface CommandContext extends Editor {
+  newId(): string;
+}
+
+export type Decision =
+  | {
+      readonly refusal: null;
+      readonly id: string;
+      readonly records: readonly BookRecord[];
+      readonly cautions: readonly Caution[];
+    }
+  | { readonly refusal: Refusal; readonly records: readonly [] };
+
+/** What a command would change, or why it may not. The book is left as it was. */
+export function decide(command: Command, book: Book, context: CommandContext): Decision {
+  const draft = new Draft(book, context);
+  try {
+    const id = command(draft);
+    return { refusal: null, id, records: draft.records(), cautions: draft.cautions };
+  } catch (error) {
+    if (error instanceof Refused) return { refusal: error.refusal, records: [] };
+    throw error;
+  }
+}

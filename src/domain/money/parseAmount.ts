@@ -1,0 +1,52 @@
+import { foldText } from '../text';
+import { CURRENCIES, MAX_AMOUNT, MINOR_PER_UNIT } from './currencies';
+
+export type AmountProblem =
+  | 'amountMissing'
+  | 'amountNotNumber'
+  | 'amountNotPositive'
+  | 'amountTooLarge'
+  | 'amountDecimals'
+  | 'amountGrouping';
+
+type ParsedAmount = { ok: true; amount: number } | { ok: false; problem: AmountProblem };
+
+const SIGNS = [
+  ...CURRENCIES.flatMap(({ code, symbol }) => [code, symbol.replace('$', '\\$')]),
+  ...['taka', 'tk', 'টাকা', '₨'],
+].join('|');
+// The dot of "Rs.500" ends an abbreviation, while that of "$.50" is a decimal mark.
+const LEADING_SIGN = new RegExp(`^(?:(?:rs|tk|ksh)\\.|${SIGNS}) ?`, 'i');
+const TRAILING_SIGN = new RegExp(`(?: ?(?:(?:${SIGNS})\\.?|/[-=])){1,2}$`, 'i');
+/** Thousands (1,250,000) or lakhs (12,50,000), with one separator throughout. */
+const GROUPED = /^[1-9]\d{0,2}([, .])(?:\d{2,3}\1)*\d{3}$/;
+const SPACE_BEFORE_TWO_DIGITS = / \d\d\b/;
+
+/** Reads an amount as people type it, straight to minor units. What is ambiguous is refused. */
+export function parseAmount(typed: string): ParsedAmount {
+  const text = foldText(typed).replace(LEADING_SIGN, '').replace(TRAILING_SIGN, '');
+  if (text === '') return refused('amountMissing');
+  if (/^[-−–]/.test(text)) return refused('amountNotPositive');
+  if (!/^[\d., ]+$/.test(text) || !/\d/.test(text)) return refused('amountNotNumber');
+
+  const decimal = /(,)(\d{1,2})$/.exec(text) ?? /(\.)(\d*)$/.exec(text);
+  const [, mark, fraction = ''] = decimal ?? [];
+  if (fraction.length > 2) return refused('amountDecimals');
+
+  const whole = text.slice(0, decimal?.index);
+  if (/\D/.test(whole)) {
+    const separator = GROUPED.exec(whole)?.[1];
+    if (!separator || separator === mark || SPACE_BEFORE_TWO_DIGITS.test(whole)) {
+      return refused('amountGrouping');
+    }
+  }
+
+  const amount =
+    Number(whole.replace(/\D/g, '')) * MINOR_PER_UNIT + Number(fraction.padEnd(2, '0'));
+  if (amount === 0) return refused('amountNotPositive');
+  return amount > MAX_AMOUNT ? refused('amountTooLarge') : { ok: true, amount };
+}
+
+function refused(problem: AmountProblem): ParsedAmount {
+  return { ok: false, problem };
+}

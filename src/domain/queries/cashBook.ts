@@ -1,0 +1,63 @@
+import type { Book } from '../book/Book';
+import { type Entry, isInMarket, newestFirst } from '../book/entries';
+import { sumOf } from '../lists';
+import type { CashReceipt, Deposit, DepositMethod } from '../records/schema';
+import { figuresOf, netCashOf, type Scope } from './figures';
+import { type EntryFilter, partyFilter } from './filter';
+import type { HistoryDay, HistoryRow } from './history';
+import { entryMatcher } from './search';
+
+export type CashKind = 'cashReceipt' | 'deposit' | DepositMethod;
+
+interface CashFilter extends EntryFilter {
+  readonly kind?: CashKind | null;
+  readonly text?: string;
+}
+
+export interface CashRow extends HistoryRow {
+  readonly balanceAfter: number;
+}
+
+export function cashSummaryOf(book: Book, scope: Scope) {
+  const figures = figuresOf(book, scope);
+  const { collected: cashIn, deposit: cashOut, cashInHand: closing, bank, mobile, cash } = figures;
+  return {
+    opening: closing - netCashOf(figures),
+    cashIn,
+    cashOut,
+    closing,
+    byMethod: { bank, mobile, cash },
+  };
+}
+
+const movesCash = (entry: Entry): entry is CashReceipt | Deposit =>
+  entry.type === 'cashReceipt' || entry.type === 'deposit';
+
+const isOfKind = (entry: CashReceipt | Deposit, kind: CashKind) =>
+  entry.type === kind || (entry.type === 'deposit' && entry.method === kind);
+
+/** Balances run over every receipt and deposit; a filter only hides rows, so they stay true. */
+export function cashBookOf(book: Book, filter: CashFilter, rowLimit = Infinity) {
+  const { marketId, range, kind, text = '' } = filter;
+  const passes = partyFilter(book, filter);
+  const matches = entryMatcher(book, text);
+  const days: HistoryDay<CashRow>[] = [];
+  let balanceAfter = cashSummaryOf(book, filter).closing;
+  let rowCount = 0;
+
+  for (const { day, entries } of book.days(range)) {
+    if (rowCount >= rowLimit) return { days, hasMore: true };
+    const rows: CashRow[] = [];
+    for (const entry of entries.filter(movesCash).sort(newestFirst)) {
+      if (!isInMarket(entry, marketId)) continue;
+      const amount = entry.type === 'deposit' ? -entry.amount : entry.amount;
+      if ((!kind || isOfKind(entry, kind)) && passes(entry) && matches(entry)) {
+        rows.push({ entry, amount, balanceAfter });
+      }
+      balanceAfter -= amount;
+    }
+    if (rows.length > 0) days.push({ day, rows, total: sumOf(rows, ({ amount }) => amount) });
+    rowCount += rows.length;
+  }
+  return { days, hasMore: false };
+}

@@ -1,0 +1,53 @@
+import type { Book } from '../book/Book';
+import type { DueBalance, Payment, Split } from '../book/entries';
+import { sumOf } from '../lists';
+import { byEntryOrder } from '../records/stamps';
+import type { Day } from '../time/days';
+import { oldestDueFirst, openDuesOf } from './outstanding';
+
+export function splitAmount(amount: number, remaining: number): Split {
+  const appliedToDue = Math.min(amount, remaining);
+  return { appliedToDue, toFund: amount - appliedToDue };
+}
+
+/** What was left of a due when this payment was entered, which is what an edit of it meets. */
+export function remainingBefore({ due, payments }: DueBalance, payment: Payment): number {
+  const earlier = payments.filter((other) => byEntryOrder(other, payment) < 0);
+  return due.amount - sumOf(earlier, ({ appliedToDue }) => appliedToDue);
+}
+
+export interface CollectionPlan extends Split {
+  /** One collection to make for each; the chosen due's is first, and holds what goes to the fund. */
+  readonly shares: readonly { readonly balance: DueBalance; readonly amount: number }[];
+  readonly toOtherDues: number;
+  /** What the shop owes the same SR on other dues, dated up to the collection. */
+  readonly owedElsewhere: number;
+}
+
+/** Where cash taken on a due goes. The form shows this, and the command saves it. */
+export function planCollection(
+  book: Book,
+  balance: DueBalance,
+  { amount, date, spreadExcess }: { amount: number; date: Day; spreadExcess: boolean },
+): CollectionPlan {
+  const { id, shopId, srId } = balance.due;
+  const otherDues = openDuesOf(book, { shopId, srId })
+    .filter(({ due }) => due.id !== id && due.date <= date)
+    .sort(oldestDueFirst);
+
+  const { appliedToDue, toFund: excess } = splitAmount(amount, balance.remaining);
+  let toFund = excess;
+  const otherShares = [];
+  for (const other of spreadExcess ? otherDues : []) {
+    const share = Math.min(toFund, other.remaining);
+    if (share > 0) otherShares.push({ balance: other, amount: share });
+    toFund -= share;
+  }
+  return {
+    shares: [{ balance, amount: appliedToDue + toFund }, ...otherShares],
+    appliedToDue,
+    toFund,
+    toOtherDues: excess - toFund,
+    owedElsewhere: sumOf(otherDues, ({ remaining }) => remaining),
+  };
+}

@@ -1,0 +1,15 @@
+import type { Book } from '../book/Book';
+import type { Market } from '../records/schema';
+
+export function hasOpenDues(book: Book, marketId: string): boolean {
+  return book.openDues().some(({ due }) => due.marketId === marketId);
+}
+
+/** A market with open dues counts as active, even if another phone archived it. */
+export function isActiveMarket(book: Book, market: Market): boolean {
+  return !market.archived || hasOpenDues(book, market.id);
+}
+
+export function activeMarkets(book: Book): Market[] {
+  return book.parties('market').filter((market) => isActiveMarket(book, market));
+}

@@ -1,0 +1,107 @@
+import type { Book } from '../book/Book';
+import { type DueBalance, oldestFirst } from '../book/entries';
+import { groupBy } from '../lists';
+import type { Due, Party } from '../records/schema';
+import { ALL_TIME, type Day, daysBetween } from '../time/days';
+
+/** The last day of each age band but the oldest. */
+const AGE_BAND_ENDS = [30, 60, 90];
+
+export type OpenDue = Pick<DueBalance, 'due' | 'remaining'>;
+export type DueParty = 'shopId' | 'srId' | 'marketId';
+
+export interface Outstanding {
+  readonly amount: number;
+  readonly dueCount: number;
+  /** Null with no open due. */
+  readonly oldestDays: number | null;
+}
+
+export const NOTHING_OUTSTANDING: Outstanding = { amount: 0, dueCount: 0, oldestDays: null };
+
+export function ageOf(date: Day, today: Day): number {
+  return Math.max(0, daysBetween(date, today));
+}
+
+/** 0 for the youngest band, up to 3 for over 90 days. */
+export function ageBandOf(days: number): number {
+  return AGE_BAND_ENDS.filter((end) => days > end).length;
+}
+
+/** Youngest band first. */
+export function ageingOf(dues: readonly OpenDue[], today: Day): number[] {
+  const bands = groupBy(dues, ({ due }) => ageBandOf(ageOf(due.date, today)));
+  return [0, 1, 2, 3].map((band) => outstandingOf(bands.get(band) ?? [], today).amount);
+}
+
+export function outstandingOf(dues: readonly OpenDue[], today: Day): Outstanding {
+  let amount = 0;
+  let oldest = today;
+  for (const { due, remaining } of dues) {
+    amount += remaining;
+    if (due.date < oldest) oldest = due.date;
+  }
+  return dues.length === 0
+    ? NOTHING_OUTSTANDING
+    : { amount, dueCount: dues.length, oldestDays: ageOf(oldest, today) };
+}
+
+export function outstandingBy(party: DueParty, dues: readonly OpenDue[], today: Day) {
+  const groups = [...groupBy(dues, ({ due }) => due[party])];
+  return new Map(groups.map(([id, own]) => [id, outstandingOf(own, today)]));
+}
+
+/** The open dues of whichever of shop, SR and market are given, in no particular order. */
+export function openDuesOf(
+  book: Book,
+  { shopId, srId, marketId }: Partial<Record<DueParty, string | null>>,
+): DueBalance[] {
+  return book
+    .openDues()
+    .filter(
+      ({ due }) =>
+        (!shopId || due.shopId === shopId) &&
+        (!srId || due.srId === srId) &&
+        (!marketId || due.marketId === marketId),
+    );
+}
+
+export const oldestDueFirst = (a: OpenDue, b: OpenDue) => oldestFirst(a.due, b.due);
+
+/** The dues that were open as a day ended: those open now, with later payments taken back. */
+export function openDuesOn(book: Book, day: Day): OpenDue[] {
+  const remaining = new Map<Due, number>(book.openDues().map((open) => [open.due, open.remaining]));
+  for (const { entries } of book.days({ from: day, to: ALL_TIME.to })) {
+    for (const entry of entries) {
+      if (entry.type !== 'collection' || entry.date === day || entry.due.date > day) continue;
+      remaining.set(entry.due, (remaining.get(entry.due) ?? 0) + entry.appliedToDue);
+    }
+  }
+  return [...remaining].flatMap(([due, left]) =>
+    due.date <= day && left > 0 ? { due, remaining: left } : [],
+  );
+}
+
+export const DEBTOR_ORDERS = ['amount', 'age', 'name'] as const;
+export type DebtorOrder = (typeof DEBTOR_ORDERS)[number];
+
+export interface Debtor<P extends Party> extends Outstanding {
+  readonly party: P;
+}
+
+/** `parties` come in name order, which also settles ties. */
+export function rankDebtors<P extends Party>(
+  parties: readonly P[],
+  outstanding: ReadonlyMap<string, Outstanding>,
+  order: DebtorOrder,
+): Debtor<P>[] {
+  const debtors = parties.map((party) => ({
+    party,
+    ...(outstanding.get(party.id) ?? NOTHING_OUTSTANDING),
+  }));
+  if (order === 'name') return debtors;
+  return debtors.sort(
+    (a, b) =>
+      (order === 'age' && (b.oldestDays ?? -1) - (a.oldestDays ?? -1)) || b.amount - a.amount,
+  );
+}

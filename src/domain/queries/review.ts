@@ -1,0 +1,46 @@
+import type { Book } from '../book/Book';
+import { groupBy } from '../lists';
+import type { BookRecord } from '../records/schema';
+import { byEntryOrder } from '../records/stamps';
+import { ALL_TIME, type Day, shiftDay } from '../time/days';
+import { hasOpenDues } from './markets';
+
+export type ReviewReason =
+  'splitMoved' | 'followedDue' | 'deletedButUsed' | 'archivedButOpen' | 'datedAhead';
+
+export interface ReviewItem {
+  readonly record: BookRecord;
+  readonly reasons: readonly ReviewReason[];
+  readonly canAccept: boolean;
+}
+
+function* findings(book: Book, today: Day): Generator<[BookRecord, ReviewReason]> {
+  for (const { record, appliedToDue, toFund, srId, shopId } of book.unconfirmedPayments()) {
+    if (record.appliedToDue !== appliedToDue || record.toFund !== toFund)
+      yield [record, 'splitMoved'];
+    if (record.srId !== srId || record.shopId !== shopId) yield [record, 'followedDue'];
+  }
+  const parties = [book.parties('team'), book.parties('sr'), book.parties('shop')].flat();
+  for (const record of [...parties, ...book.revivedDues()]) {
+    if (record.deleted) yield [record, 'deletedButUsed'];
+  }
+  for (const market of book.parties('market')) {
+    if (market.archived && hasOpenDues(book, market.id)) yield [market, 'archivedButOpen'];
+  }
+  for (const { entries } of book.days({ from: shiftDay(today, 1), to: ALL_TIME.to })) {
+    for (const entry of entries) {
+      const record = entry.type === 'collection' ? entry.record : entry;
+      if (record.date > today) yield [record, 'datedAhead'];
+    }
+  }
+}
+
+/** What two phones each did rightly but does not fit together, newest first. */
+export function reviewItems(book: Book, today: Day): ReviewItem[] {
+  return [...groupBy(findings(book, today), ([record]) => record)]
+    .map(([record, found]) => {
+      const reasons = found.map(([, reason]) => reason);
+      return { record, reasons, canAccept: reasons.some((reason) => reason !== 'datedAhead') };
+    })
+    .sort((a, b) => byEntryOrder(b.record, a.record));
+}

@@ -1,0 +1,44 @@
+import type { Book } from '../book/Book';
+import { type Totals, totalsOf } from '../book/totals';
+import type { Day, DayRange } from '../time/days';
+import { type Period, rangeOf, shiftPeriod } from '../time/periods';
+import { entriesIn, type EntryFilter } from './filter';
+
+export const TREND_UNITS = ['day', 'month'] as const;
+export type TrendUnit = (typeof TREND_UNITS)[number];
+
+export interface TrendPoint {
+  /** The first day of the point's day or month. */
+  readonly day: Day;
+  readonly totals: Totals;
+}
+
+/** A point for every day or month of a bounded range, quiet ones included, oldest first. */
+export function trendOf(book: Book, filter: EntryFilter, unit: TrendUnit): TrendPoint[] {
+  const { marketId, srId, teamId } = filter;
+  const points: TrendPoint[] = [];
+  for (let period: Period = { unit, day: filter.range.from }; ; period = shiftPeriod(period, 1)) {
+    const whole = rangeOf(period);
+    if (whole.from > filter.range.to) return points;
+    const range = overlapOf(whole, filter.range);
+    const totals =
+      srId || teamId
+        ? totalsOf(entriesIn(book, { ...filter, range }), marketId)
+        : book.totals(marketId, range);
+    points.push({ day: whole.from, totals });
+  }
+}
+
+function overlapOf(a: DayRange, b: DayRange): DayRange {
+  return { from: a.from > b.from ? a.from : b.from, to: a.to < b.to ? a.to : b.to };
+}
+
+const RECENT_POINTS = { day: 7, month: 30, year: 12, all: 12 };
+
+/** The days or months that lead up to the end of a period, or to today within it. */
+export function recentTrendOf(book: Book, marketId: string | null, period: Period, today: Day) {
+  const unit: TrendUnit = period.unit === 'day' || period.unit === 'month' ? 'day' : 'month';
+  const { to } = overlapOf(rangeOf(period), { from: today, to: today });
+  const { from } = rangeOf(shiftPeriod({ unit, day: to }, 1 - RECENT_POINTS[period.unit]));
+  return { unit, points: trendOf(book, { marketId, range: { from, to } }, unit) };
+}
