@@ -1,0 +1,108 @@
+import { countBefore, groupBy } from '../../domain/lists';
+import type { BookRecord } from '../../domain/records/schema';
+import { byEntryOrder } from '../../domain/records/stamps';
+import type { Bookmark } from '../sync/bookmark';
+import type { Change } from './types';
+import { numbersOf, type ValueName, type Vault } from './Vault';
+
+/** Android cannot read back a value over about 2 MB, and a small page is quick to rewrite. */
+export const MAX_PAGE_BYTES = 256 * 1024;
+const PAGE_RECORDS = 1000;
+/** A page may grow this far before it is cut, so that a late record makes no page of its own. */
+const MAX_PAGE_RECORDS = 1500;
+
+/** A run of records in entry order. Only their ids and order matter here, and those never change. */
+export interface Page {
+  readonly name: ValueName;
+  readonly records: readonly BookRecord[];
+}
+
+export interface SetAside {
+  /** Tried again at each launch, as the fault may pass. */
+  readonly unreadable: readonly ValueName[];
+  readonly underLostKey: readonly ValueName[];
+}
+
+/** Checkpoint N names the pages that hold all that the journal said up to its value N. */
+export interface Checkpoint extends SetAside {
+  readonly pages: readonly ValueName[];
+  readonly bookmark: Bookmark;
+}
+
+interface Compaction {
+  readonly journalEnd: number;
+  readonly bookmark: Bookmark;
+  readonly touched: readonly BookRecord[];
+  /** These records as they now stand, with their marks. */
+  current(records: readonly BookRecord[]): Change;
+}
+
+/** The compacted part of a book. No value is ever overwritten, so a kill at any point is safe. */
+export class Archive {
+  constructor(
+    private readonly vault: Vault,
+    private pages: readonly Page[],
+    private lastPageNumber: number,
+    private readonly setAside: SetAside,
+  ) {}
+
+  /** Rewrites the pages that hold touched records, then switches to them with a checkpoint. */
+  async compact({ journalEnd, bookmark, touched, current }: Compaction): Promise<void> {
+    const touchedByPage = groupBy(touched, (record) => this.pageIndexOf(record));
+    const runs = this.pages.map((page) => [page]);
+    for (const [index, additions] of touchedByPage) {
+      const all = [...(this.pages[index]?.records ?? []), ...additions];
+      const distinct = [...new Map(all.map((record) => [record.id, record])).values()];
+      runs[index] = await this.writePages(distinct.sort(byEntryOrder), current);
+    }
+
+    const pages = runs.flat();
+    const checkpoint: Checkpoint = {
+      ...this.setAside,
+      pages: pages.map(({ name }) => name),
+      bookmark,
+    };
+    await this.vault.write(`checkpoint/${journalEnd}`, checkpoint);
+    this.pages = pages;
+    await this.removeSuperseded(checkpoint, journalEnd);
+  }
+
+  private pageIndexOf(record: BookRecord): number {
+    const startsByThen = ({ records: [first] }: Page) => !first || byEntryOrder(first, record) <= 0;
+    return Math.max(0, countBefore(this.pages, startsByThen) - 1);
+  }
+
+  private async writePages(records: BookRecord[], current: Compaction['current']) {
+    const pages: Page[] = [];
+    for (let start = 0; start < records.length;) {
+      const name: ValueName = `page/${++this.lastPageNumber}`;
+      const left = records.length - start;
+      let run = records.slice(start, start + (left > MAX_PAGE_RECORDS ? PAGE_RECORDS : left));
+      while (
+        !(await this.vault.writeChange(
+          name,
+          current(run),
+          run.length > 1 ? MAX_PAGE_BYTES : Infinity,
+        ))
+      ) {
+        run = run.slice(0, Math.ceil(run.length / 2));
+      }
+      pages.push({ name, records: run });
+      start += run.length;
+    }
+    return pages;
+  }
+
+  private async removeSuperseded(checkpoint: Checkpoint, journalEnd: number): Promise<void> {
+    const names = await this.vault.names();
+    const laterJournal = numbersOf(names, 'journal').filter((number) => number > journalEnd);
+    const kept = new Set([
+      `checkpoint/${journalEnd}`,
+      ...laterJournal.map((number) => `journal/${number}`),
+      ...checkpoint.pages,
+      ...checkpoint.unreadable,
+      ...checkpoint.underLostKey,
+    ]);
+    await this.vault.remove(names.filter((name) => !kept.has(name)));
+  }
+}

@@ -1,0 +1,95 @@
+import { type PackedRecords, packRecords, unpackRecords } from './tables';
+import { type Change, type Cipher, type Disk, OpenError, type StorageServices } from './types';
+
+/** Raise it with any change to what a value holds, and keep reading the earlier ones. */
+const FORMAT_VERSION = 1;
+
+export type ValueKind = 'journal' | 'page' | 'checkpoint';
+export type ValueName = `${ValueKind}/${number}`;
+
+const prefixOf = (uid: string) => `rokor/book/${uid}/`;
+const keyNameOf = (uid: string) => `rokor.book.${uid}`;
+
+/** The numbers of one kind's values, lowest first. */
+export function numbersOf(names: readonly ValueName[], kind: ValueKind): number[] {
+  return names
+    .filter((name) => name.startsWith(kind))
+    .map((name) => Number(name.slice(kind.length + 1)))
+    .sort((a, b) => a - b);
+}
+
+/** One account's encrypted values, by name. */
+export class Vault {
+  private constructor(
+    private readonly disk: Disk,
+    private readonly cipher: Cipher,
+    private readonly prefix: string,
+    /** If values exist all the same, the key that sealed them is lost. */
+    readonly hasNewKey: boolean,
+  ) {}
+
+  static async unlock({ disk, keyStore, cryptography }: StorageServices, uid: string) {
+    try {
+      const storedKey = await keyStore.get(keyNameOf(uid));
+      const key = storedKey ?? (await cryptography.generateKey());
+      if (!storedKey) await keyStore.set(keyNameOf(uid), key);
+      return new Vault(disk, await cryptography.cipherFor(key), prefixOf(uid), !storedKey);
+    } catch (error) {
+      throw new OpenError('keyStore', error);
+    }
+  }
+
+  /** The key goes first: without it, whatever an interrupted wipe leaves cannot be read. */
+  static async wipe({ disk, keyStore }: StorageServices, uid: string): Promise<void> {
+    await keyStore.remove(keyNameOf(uid));
+    const keys = await disk.getAllKeys();
+    await disk.multiRemove(keys.filter((key) => key.startsWith(prefixOf(uid))));
+  }
+
+  async names(): Promise<ValueName[]> {
+    const keys = await this.disk.getAllKeys();
+    return keys
+      .filter((key) => key.startsWith(this.prefix))
+      .map((key) => key.slice(this.prefix.length) as ValueName);
+  }
+
+  /** Null if the value is missing, or cannot be read or decrypted. */
+  async read<Content>(name: ValueName): Promise<Content | null> {
+    const key = this.prefix + name;
+    const text = await this.disk
+      .getItem(key)
+      .then((sealed) => (sealed === null ? null : this.cipher.open(sealed, key)))
+      .catch(() => null);
+    if (text === null) return null;
+    const content = JSON.parse(text) as Content & { format: number };
+    if (content.format > FORMAT_VERSION) throw new OpenError('newerFormat');
+    return content;
+  }
+
+  async readChange(name: ValueName): Promise<Change | null> {
+    const packed = await this.read<PackedRecords & Omit<Change, 'records'>>(name);
+    return (
+      packed && { records: unpackRecords(packed), marks: packed.marks, bookmark: packed.bookmark }
+    );
+  }
+
+  /** Resolves to false, having written nothing, if the sealed value is over `maxBytes`. */
+  async write(name: ValueName, content: object, maxBytes = Infinity): Promise<boolean> {
+    const key = this.prefix + name;
+    const sealed = await this.cipher.seal(
+      JSON.stringify({ format: FORMAT_VERSION, ...content }),
+      key,
+    );
+    if (sealed.length > maxBytes) return false;
+    await this.disk.setItem(key, sealed);
+    return true;
+  }
+
+  writeChange(name: ValueName, { records, ...rest }: Change, maxBytes?: number): Promise<boolean> {
+    return this.write(name, { ...packRecords(records), ...rest }, maxBytes);
+  }
+
+  async remove(names: readonly ValueName[]): Promise<void> {
+    if (names.length > 0) await this.disk.multiRemove(names.map((name) => this.prefix + name));
+  }
+}

@@ -1,0 +1,73 @@
+import type { BookRecord, RecordType } from '../../domain/records/schema';
+import type { Bookmark } from '../sync/bookmark';
+
+/** The part of AsyncStorage that the app uses. */
+export interface Disk {
+  getItem(key: string): Promise<string | null>;
+  setItem(key: string, value: string): Promise<void>;
+  multiRemove(keys: readonly string[]): Promise<void>;
+  getAllKeys(): Promise<readonly string[]>;
+}
+
+/** The phone's keychain. `get` gives null for a key that is not there, and may also throw. */
+export interface KeyStore {
+  get(name: string): Promise<string | null>;
+  set(name: string, key: string): Promise<void>;
+  remove(name: string): Promise<void>;
+}
+
+/** AES-256-GCM under one key. Sealed text is base64 of IV, ciphertext and tag. */
+export interface Cipher {
+  seal(text: string, storageKey: string): Promise<string>;
+  /** Rejects if the value was altered, or sealed under another key or storage key. */
+  open(sealed: string, storageKey: string): Promise<string>;
+}
+
+export interface Cryptography {
+  /** A new 256-bit key, in base64. */
+  generateKey(): Promise<string>;
+  cipherFor(key: string): Promise<Cipher>;
+}
+
+export interface StorageServices {
+  readonly disk: Disk;
+  readonly keyStore: KeyStore;
+  readonly cryptography: Cryptography;
+}
+
+/** A record that the cloud does not yet hold as this phone does. */
+export interface PendingMark {
+  readonly id: string;
+  readonly type: RecordType;
+  /** Changes with every local change, so that an acknowledgement clears only what was sent. */
+  readonly version: number;
+  /** The cloud's code for refusing the record, or null while it only waits. */
+  readonly failure: string | null;
+}
+
+/** What could not be read on opening. It is set aside, and the cloud's copy is pulled again. */
+export interface StorageDamage {
+  readonly cause: 'keyLost' | 'valuesUnreadable';
+  readonly valueCount: number;
+}
+
+export type MarkState = 'pending' | 'synced' | { readonly failure: string };
+
+/** What one stored value says: these records, their sync marks by id, and maybe the bookmark. */
+export interface Change {
+  readonly records: readonly BookRecord[];
+  readonly marks: Readonly<Record<string, MarkState>>;
+  readonly bookmark?: Bookmark;
+}
+
+export type OpenFailure = 'keyStore' | 'disk' | 'newerFormat';
+
+/** The book could not be opened. What is stored is as it was, so trying again is safe. */
+export class OpenError extends Error {
+  constructor(
+    readonly failure: OpenFailure,
+    cause?: unknown,
+  ) {
+    super(`The stored book could not be opened: ${failure}`, { cause });
+  }
+}
