@@ -51,3 +51,7 @@ function angleOf([degrees = '', minutes = '0', seconds = '0', side]: (string | u
 export function formatPin({ lat, lng }: Pin, separator = ', '): string {
   return [lat, lng].map((angle) => Number(angle.toFixed(6))).join(separator);
 }
+
+export function pinOf({ lat, lng }: { lat: number | null; lng: number | null }): Pin | null {
+  return lat === null || lng === null ? null : { lat, lng };
+}

@@ -54,14 +54,15 @@ const openBook =
     dispatch(bookOpened({ account, damage: store.damage }));
   };
 
-const closeBook = (): Task => async (_dispatch, _getState, workspace) => {
+export const closeBook = (): Task => async (dispatch, _, workspace) => {
+  dispatch(bookOpening(0));
   await workspace.current?.close();
+  workspace.current = null;
 };
 
 const switchTo =
   (account: Account, options?: { isNew: boolean }): Task =>
   async (dispatch, _, { services }) => {
-    dispatch(bookOpening(0));
     try {
       await dispatch(closeBook());
       await writeNote(services.storage.disk, 'account', account);

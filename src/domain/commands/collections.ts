@@ -1,6 +1,7 @@
 import type { DueBalance } from '../book/entries';
 import { groupBy, sumOf } from '../lists';
 import { planCollection, splitAmount } from '../queries/collectionPlan';
+import type { OpenDue } from '../queries/outstanding';
 import type { Collection } from '../records/schema';
 import type { Day } from '../time/days';
 import type { Command } from './command';
@@ -20,7 +21,7 @@ export function requireOpenDue(draft: Draft, dueId: string): DueBalance {
 
 export function createCollection(
   draft: Draft,
-  { due, remaining }: Pick<DueBalance, 'due' | 'remaining'>,
+  { due, remaining }: OpenDue,
   source: Collection['source'],
   amount: number,
   date: Day,
@@ -74,7 +75,7 @@ export interface Settlement {
   readonly srId: string;
   readonly date: Day;
   /** The cash taken, by due id. */
-  readonly amounts: ReadonlyMap<string, number>;
+  readonly amounts: Readonly<Record<string, number>>;
   /** Also records the cash as handed over, with one receipt for each market. */
   readonly withCash: boolean;
 }
@@ -82,8 +83,8 @@ export interface Settlement {
 export const settleWithSr =
   ({ srId, date, amounts, withCash }: Settlement): Command =>
   (draft) => {
-    if (amounts.size === 0) refuse('nothingChosen');
-    const taken = [...amounts].map(([dueId, amount]) => {
+    if (Object.keys(amounts).length === 0) refuse('nothingChosen');
+    const taken = Object.entries(amounts).map(([dueId, amount]) => {
       const balance = requireOpenDue(draft, dueId);
       if (balance.due.srId !== srId) refuse('gone');
       createCollection(draft, balance, 'cash', amount, date);

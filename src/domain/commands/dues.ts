@@ -1,3 +1,4 @@
+import { creditFor } from '../queries/collectionPlan';
 import type { FieldsOf } from '../records/schema';
 import { createCollection, requireOpenDue } from './collections';
 import type { Command } from './command';
@@ -11,7 +12,7 @@ export const assignDue =
   ({ applyCredit, ...fields }: DueFields & { applyCredit: boolean }): Command =>
   (draft) => {
     const due = draft.create('due', withShopsMarket(draft, fields));
-    const credit = applyCredit ? Math.min(draft.book.fundOf(due.srId), due.amount) : 0;
+    const credit = applyCredit ? creditFor(draft.book, due.srId, due.amount) : 0;
     if (credit > 0)
       createCollection(draft, { due, remaining: due.amount }, 'fund', credit, due.date);
     return due.id;
@@ -21,7 +22,7 @@ export const applyCredit =
   (dueId: string): Command =>
   (draft) => {
     const balance = requireOpenDue(draft, dueId);
-    const credit = Math.min(draft.book.fundOf(balance.due.srId), balance.remaining);
+    const credit = creditFor(draft.book, balance.due.srId, balance.remaining);
     if (credit === 0) refuse('fundEmpty');
     return createCollection(draft, balance, 'fund', credit, draft.today).id;
   };

@@ -50,3 +50,9 @@ export function parseAmount(typed: string): ParsedAmount {
 function refused(problem: AmountProblem): ParsedAmount {
   return { ok: false, problem };
 }
+
+/** For a preview that follows the typing: what cannot be read yet counts as nothing. */
+export function amountOrZero(typed: string): number {
+  const parsed = parseAmount(typed);
+  return parsed.ok ? parsed.amount : 0;
+}

@@ -1,13 +1,14 @@
 import type { Book } from '../book/Book';
 import { type Entry, isInMarket, newestFirst } from '../book/entries';
 import { sumOf } from '../lists';
-import type { CashReceipt, Deposit, DepositMethod } from '../records/schema';
+import { type CashReceipt, type Deposit, DEPOSIT_METHODS } from '../records/schema';
 import { figuresOf, netCashOf, type Scope } from './figures';
 import { type EntryFilter, partyFilter } from './filter';
 import type { HistoryDay, HistoryRow } from './history';
 import { entryMatcher } from './search';
 
-export type CashKind = 'cashReceipt' | 'deposit' | DepositMethod;
+export const CASH_KINDS = ['cashReceipt', 'deposit', ...DEPOSIT_METHODS] as const;
+type CashKind = (typeof CASH_KINDS)[number];
 
 interface CashFilter extends EntryFilter {
   readonly kind?: CashKind | null;
@@ -46,7 +47,7 @@ export function cashBookOf(book: Book, filter: CashFilter, rowLimit = Infinity) 
   let rowCount = 0;
 
   for (const { day, entries } of book.days(range)) {
-    if (rowCount >= rowLimit) return { days, hasMore: true };
+    if (rowCount >= rowLimit) break;
     const rows: CashRow[] = [];
     for (const entry of entries.filter(movesCash).sort(newestFirst)) {
       if (!isInMarket(entry, marketId)) continue;
@@ -59,5 +60,5 @@ export function cashBookOf(book: Book, filter: CashFilter, rowLimit = Infinity) 
     if (rows.length > 0) days.push({ day, rows, total: sumOf(rows, ({ amount }) => amount) });
     rowCount += rows.length;
   }
-  return { days, hasMore: false };
+  return days;
 }

@@ -1,24 +1,32 @@
 import type { Book } from '../book/Book';
-import type { DueBalance, Payment, Split } from '../book/entries';
+import type { Split } from '../book/entries';
 import { sumOf } from '../lists';
 import { byEntryOrder } from '../records/stamps';
 import type { Day } from '../time/days';
-import { oldestDueFirst, openDuesOf } from './outstanding';
+import { oldestDueFirst, type OpenDue, openDuesOf } from './outstanding';
 
 export function splitAmount(amount: number, remaining: number): Split {
   const appliedToDue = Math.min(amount, remaining);
   return { appliedToDue, toFund: amount - appliedToDue };
 }
 
-/** What was left of a due when this payment was entered, which is what an edit of it meets. */
-export function remainingBefore({ due, payments }: DueBalance, payment: Payment): number {
-  const earlier = payments.filter((other) => byEntryOrder(other, payment) < 0);
-  return due.amount - sumOf(earlier, ({ appliedToDue }) => appliedToDue);
+export function creditFor(book: Book, srId: string, remaining: number): number {
+  return Math.min(book.fundOf(srId), remaining);
+}
+
+/** A collection's due as it stood when that was entered, which is what an edit of it meets. */
+export function dueBefore(book: Book, collectionId: string): OpenDue | undefined {
+  const collection = book.find('collection', collectionId);
+  const balance = collection && book.balanceOf(collection.dueId);
+  if (!collection || !balance) return undefined;
+  const { due, payments } = balance;
+  const earlier = payments.filter((payment) => byEntryOrder(payment, collection) < 0);
+  return { due, remaining: due.amount - sumOf(earlier, ({ appliedToDue }) => appliedToDue) };
 }
 
 export interface CollectionPlan extends Split {
   /** One collection to make for each; the chosen due's is first, and holds what goes to the fund. */
-  readonly shares: readonly { readonly balance: DueBalance; readonly amount: number }[];
+  readonly shares: readonly { readonly balance: OpenDue; readonly amount: number }[];
   readonly toOtherDues: number;
   /** What the shop owes the same SR on other dues, dated up to the collection. */
   readonly owedElsewhere: number;
@@ -27,7 +35,7 @@ export interface CollectionPlan extends Split {
 /** Where cash taken on a due goes. The form shows this, and the command saves it. */
 export function planCollection(
   book: Book,
-  balance: DueBalance,
+  balance: OpenDue,
   { amount, date, spreadExcess }: { amount: number; date: Day; spreadExcess: boolean },
 ): CollectionPlan {
   const { id, shopId, srId } = balance.due;

@@ -81,20 +81,18 @@ export function historyOf(
   const days: HistoryDay[] = [];
   let rowCount = 0;
   let sum = 0;
-  let hasMore = false;
 
   for (const [day, candidates] of rowsByDay(book, kind, filter)) {
     const rows = candidates.filter(({ entry, amount }) => matches(entry, amount));
     if (rows.length === 0) continue;
     const total = sumOf(rows, ({ amount }) => amount);
     sum += total;
-    hasMore = rowCount >= rowLimit;
-    if (hasMore && !isNarrowed) break;
-    if (!hasMore)
+    if (rowCount < rowLimit)
       days.push({ day, total, rows: rows.sort((a, b) => newestFirst(a.entry, b.entry)) });
     rowCount += rows.length;
+    if (rowCount >= rowLimit && !isNarrowed) break;
   }
-  return { days, hasMore, total: isNarrowed ? sum : figuresOf(book, filter)[kind] };
+  return { days, total: isNarrowed ? sum : figuresOf(book, filter)[kind] };
 }
 
 /** The newest entries that pass a test, reading no further back than it must. */

@@ -105,3 +105,21 @@ export function rankDebtors<P extends Party>(
       (order === 'age' && (b.oldestDays ?? -1) - (a.oldestDays ?? -1)) || b.amount - a.amount,
   );
 }
+
+/** A market's shops, or every SR, with what each has outstanding in that market. */
+export function debtorsIn<T extends 'shop' | 'sr'>(
+  book: Book,
+  type: T,
+  marketId: string | null,
+  order: DebtorOrder,
+  today: Day,
+) {
+  const parties = book
+    .parties(type)
+    .filter((party: Party) => !marketId || party.type !== 'shop' || party.marketId === marketId);
+  return rankDebtors(
+    parties,
+    outstandingBy(`${type}Id`, openDuesOf(book, { marketId }), today),
+    order,
+  );
+}

@@ -1,6 +1,6 @@
 import type { Book } from '../book/Book';
 import { type Entry, newestFirst } from '../book/entries';
-import type { Due, Shop, Sr } from '../records/schema';
+import type { Shop, Sr } from '../records/schema';
 import { latestEntries } from './history';
 import { oldestDueFirst, openDuesOf } from './outstanding';
 
@@ -39,10 +39,4 @@ export function partyListOf(book: Book, party: Shop | Sr, list: PartyList, count
         );
   const open = list === 'due' ? openDuesOf(book, ownerOf(party)).sort(oldestDueFirst) : [];
   return [...open.map(({ due }) => due), ...past];
-}
-
-/** The SR of a shop's latest due, who most likely serves it still. */
-export function lastSrOf(book: Book, shopId: string): string | undefined {
-  const dues = book.entriesOf(shopId).filter((entry): entry is Due => entry.type === 'due');
-  return dues.sort(newestFirst)[0]?.srId;
 }
