@@ -1,0 +1,57 @@
+import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
+import { useFonts } from 'expo-font';
+import * as SplashScreen from 'expo-splash-screen';
+import { StatusBar } from 'expo-status-bar';
+import { type ReactNode, useEffect, useMemo } from 'react';
+import { I18nextProvider } from 'react-i18next';
+import { KeyboardAvoidingView } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import {
+  initialWindowMetrics,
+  SafeAreaProvider,
+  SafeAreaView,
+} from 'react-native-safe-area-context';
+import { AppToast } from './components/AppToast';
+import { ConfirmProvider } from './components/ConfirmDialog';
+import { ICON_FONT } from './components/Icon';
+import { createI18n } from './i18n/createI18n';
+import type { Language } from './i18n/languages';
+import { ErrorBoundary } from './screens/start/ErrorBoundary';
+import { FONT_FILES } from './theme/typography';
+import { themedStyles } from './theme/useTheme';
+
+/** What every screen stands on, with or without a book: fonts, words, insets and overlays. */
+export function AppFrame({ language, children }: { language: Language; children: ReactNode }) {
+  const styles = useStyles();
+  const i18n = useMemo(() => createI18n(language), [language]);
+  const [hasFonts, fontError] = useFonts({ ...FONT_FILES, ...ICON_FONT });
+  const isReady = hasFonts || fontError !== null;
+
+  useEffect(() => {
+    if (isReady) SplashScreen.hide();
+  }, [isReady]);
+  if (!isReady) return null;
+
+  return (
+    <GestureHandlerRootView style={styles.page}>
+      <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+        <I18nextProvider i18n={i18n}>
+          <ConfirmProvider>
+            <BottomSheetModalProvider>
+              {/* Edge to edge, Android no longer shrinks the window for the keyboard. */}
+              <KeyboardAvoidingView behavior="padding" style={styles.page}>
+                <SafeAreaView edges={['top', 'left', 'right']} style={styles.page}>
+                  <ErrorBoundary>{children}</ErrorBoundary>
+                </SafeAreaView>
+              </KeyboardAvoidingView>
+            </BottomSheetModalProvider>
+          </ConfirmProvider>
+          <AppToast />
+          <StatusBar style="auto" />
+        </I18nextProvider>
+      </SafeAreaProvider>
+    </GestureHandlerRootView>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({ page: { flex: 1, backgroundColor: colors.page } }));

@@ -1,0 +1,40 @@
+import { useTranslation } from 'react-i18next';
+import { Button } from '../../components/Button';
+import { Screen, ScrollBody } from '../../components/Screen';
+import { Text } from '../../components/Text';
+import { useAppDispatch, useAppSelector } from '../../hooks/useWorkspace';
+import type { ScreenProps } from '../../navigation/routes';
+import { selectAccount } from '../../store/sessionSlice';
+import { signIn } from '../../store/sessionThunks';
+import { EmailField, PasswordField, SubmitButton } from './accountFields';
+import { useAccountForm } from './useAccountForm';
+
+export function SignInAgainScreen({ navigation }: ScreenProps<'SignInAgain'>) {
+  const { t } = useTranslation();
+  const dispatch = useAppDispatch();
+  const form = useAccountForm({
+    email: useAppSelector(selectAccount)?.email,
+    password: 'current',
+    async send(credentials) {
+      await dispatch(signIn(credentials));
+      if (navigation.isFocused()) navigation.goBack();
+    },
+  });
+  return (
+    <Screen
+      title={t('auth.againTitle')}
+      footer={<SubmitButton form={form} label={t('auth.resumeSync')} />}
+    >
+      <ScrollBody>
+        <Text color="quiet">{t('auth.againLead')}</Text>
+        <EmailField form={form} />
+        <PasswordField form={form} />
+        <Button
+          look="link"
+          label={t('auth.forgot')}
+          onPress={() => navigation.navigate('ResetPassword', { email: form.typedEmail() })}
+        />
+      </ScrollBody>
+    </Screen>
+  );
+}

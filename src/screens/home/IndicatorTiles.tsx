@@ -1,0 +1,50 @@
+import { Inline, Stack } from '../../components/layout';
+import { Tile } from '../../components/Tile';
+import type { Figures } from '../../domain/queries/figures';
+import type { HistoryKind } from '../../domain/queries/history';
+import type { Day } from '../../domain/time/days';
+import { useWords } from '../../hooks/useWords';
+
+const TILE_ROWS = [
+  ['received', 'collected'],
+  ['deposit', 'return'],
+  ['assigned', 'outstanding'],
+  ['fund', 'sold'],
+] as const;
+
+interface IndicatorTilesProps {
+  readonly figures: Figures;
+  readonly asOf: Day;
+  onOpen(kind: HistoryKind): void;
+}
+
+export function IndicatorTiles({ figures, asOf, onOpen }: IndicatorTilesProps) {
+  const { t, money, signedMoney, shortDay } = useWords();
+  const captions = {
+    received: t('count.allocations', { count: figures.goodsCount }),
+    collected: t('caption.collected'),
+    deposit: t('count.deposits', { count: figures.depositCount }),
+    return: t('count.returns', { count: figures.returnCount }),
+    assigned: t('count.dues', { count: figures.dueCount }),
+    outstanding: t('caption.asOf', { date: shortDay(asOf) }),
+    fund: t('caption.fundHeld', { amount: money(figures.fundHeld) }),
+    sold: t('caption.sold'),
+  };
+  return (
+    <Stack gap="sm">
+      {TILE_ROWS.map((row) => (
+        <Inline key={row[0]} stretch>
+          {row.map((kind) => (
+            <Tile
+              key={kind}
+              title={t(`figure.${kind}`)}
+              amount={(kind === 'fund' ? signedMoney : money)(figures[kind])}
+              caption={captions[kind]}
+              onPress={() => onOpen(kind)}
+            />
+          ))}
+        </Inline>
+      ))}
+    </Stack>
+  );
+}

@@ -1,0 +1,31 @@
+import { StackActions, useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { Button } from '../../components/Button';
+import type { Shop, Sr, Team } from '../../domain/records/schema';
+import { useDelete } from '../../hooks/useCommands';
+
+/** On a party's form, which opens over the party's own screen; a delete leaves both. */
+export function DeletePartyButton({
+  party,
+  form,
+}: {
+  party: Shop | Sr | Team;
+  form: { allowLeaving(): void };
+}) {
+  const navigation = useNavigation();
+  const { t } = useTranslation();
+  const askToDelete = useDelete();
+
+  function leave() {
+    form.allowLeaving();
+    navigation.dispatch(StackActions.pop(2));
+  }
+  return (
+    <Button
+      look="bad"
+      icon="trash-outline"
+      label={t('common.delete')}
+      onPress={() => askToDelete(party.id, t('party.deleteQuestion', { name: party.name }), leave)}
+    />
+  );
+}

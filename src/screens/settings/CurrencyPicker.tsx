@@ -1,0 +1,32 @@
+import { useTranslation } from 'react-i18next';
+import { ChoiceBox, FieldFrame } from '../../components/fields/Field';
+import { Picker } from '../../components/Picker';
+import { CURRENCY_CODES, type CurrencyCode, currencyOf } from '../../domain/money/currencies';
+
+interface CurrencyPickerProps {
+  readonly value: CurrencyCode;
+  readonly hint: string;
+  onChange(code: CurrencyCode): void;
+}
+
+export function CurrencyPicker({ hint, ...choice }: CurrencyPickerProps) {
+  const { t } = useTranslation();
+  const label = t('settings.currency');
+  const optionOf = (code: CurrencyCode) => ({
+    value: code,
+    title: t(`currency.${code}`),
+    amount: currencyOf(code).symbol,
+  });
+  return (
+    <FieldFrame label={label} hint={hint}>
+      <Picker
+        {...choice}
+        title={label}
+        optionsFor={() => CURRENCY_CODES.map(optionOf)}
+        renderTrigger={(open) => (
+          <ChoiceBox label={label} {...optionOf(choice.value)} onPress={open} />
+        )}
+      />
+    </FieldFrame>
+  );
+}

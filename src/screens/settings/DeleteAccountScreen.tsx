@@ -1,0 +1,45 @@
+import { useTranslation } from 'react-i18next';
+import { showToast } from '../../components/AppToast';
+import { useConfirm } from '../../components/ConfirmDialog';
+import { Notice } from '../../components/Notice';
+import { Screen, ScrollBody } from '../../components/Screen';
+import { Text } from '../../components/Text';
+import { useAppDispatch, useAppSelector } from '../../hooks/useWorkspace';
+import { selectAccount } from '../../store/sessionSlice';
+import { deleteAccount } from '../../store/sessionThunks';
+import { PasswordField, SubmitButton } from '../auth/accountFields';
+import { useAccountForm } from '../auth/useAccountForm';
+
+export function DeleteAccountScreen() {
+  const { t } = useTranslation();
+  const dispatch = useAppDispatch();
+  const confirm = useConfirm();
+  const account = useAppSelector(selectAccount);
+  const form = useAccountForm({
+    email: account?.email,
+    password: 'current',
+    async send({ password }) {
+      const question = {
+        title: t('deletion.question'),
+        lines: [t('deletion.final')],
+        confirmLabel: t('common.delete'),
+        isDestructive: true,
+      };
+      if (!account || !(await confirm(question))) return;
+      await dispatch(deleteAccount(account, password));
+      showToast(t('deletion.done'));
+    },
+  });
+  return (
+    <Screen
+      title={t('deletion.title')}
+      footer={<SubmitButton form={form} look="destructive" label={t('deletion.submit')} />}
+    >
+      <ScrollBody>
+        <Notice tone="attention" text={t('deletion.warning', { email: account?.email })} />
+        <Text color="quiet">{t('deletion.advice')}</Text>
+        <PasswordField form={form} />
+      </ScrollBody>
+    </Screen>
+  );
+}
