@@ -78,7 +78,7 @@ interface PillProps extends ButtonProps {
 export function Pill({ look = 'card', icon, fill, text, opensList, ...control }: PillProps) {
   const { text: color, surface } = useLook(look);
   return (
-    <Tappable {...control} style={fill ? styles.grow : styles.shrink}>
+    <Tappable {...control} style={fill ? styles.grow : styles.bounded}>
       <View style={[styles.shape, styles.pill, surface]}>
         {icon && <Icon name={icon} size={16} color={color} />}
         <Text variant="strong" color={color} numberOfLines={1} style={styles.shrink}>
@@ -114,6 +114,7 @@ const styles = StyleSheet.create({
   pill: { minHeight: 40, paddingHorizontal: space.md },
   disc: { width: 40, height: 40, alignSelf: 'center' },
   fill: { flex: 1 },
+  bounded: { flexShrink: 1, maxWidth: 240 },
   grow: { flexGrow: 1 },
   shrink: { flexShrink: 1 },
 });

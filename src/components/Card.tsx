@@ -11,6 +11,10 @@ export function Card({ style, ...rest }: ViewProps) {
   return <View {...rest} style={[styles.surface, styles.padded, style]} />;
 }
 
+export function Rule() {
+  return <View style={useCardStyles().rule} />;
+}
+
 /** A short, fixed run of rows in one card. A list that can grow is a `GroupedList`. */
 export function RowCard({ children }: { children: ReactNode }) {
   const styles = useCardStyles();
@@ -18,7 +22,7 @@ export function RowCard({ children }: { children: ReactNode }) {
     <View style={styles.surface}>
       {Children.toArray(children).map((row, index) => (
         <Fragment key={index}>
-          {index > 0 && <View style={styles.rule} />}
+          {index > 0 && <Rule />}
           {row}
         </Fragment>
       ))}

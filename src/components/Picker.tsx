@@ -6,6 +6,7 @@ import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-cont
 import { radius, space } from '../theme/tokens';
 import { themedStyles, useColors } from '../theme/useTheme';
 import { Button, IconButton } from './Button';
+import { Rule } from './Card';
 import { SearchField } from './InputBox';
 import { Inline, Stack } from './layout';
 import { Row } from './lists/Row';
@@ -61,7 +62,7 @@ export function Picker<Value>({
 
   const renderHeader = () => (
     <Stack gap="sm" style={styles.header}>
-      <Inline spread>
+      <Inline spread style={styles.titleBar}>
         <Text variant="title" role="heading" size={20} style={styles.title}>
           {title}
         </Text>
@@ -125,6 +126,7 @@ export function Picker<Value>({
         role: 'radiogroup',
         accessibilityLabel: title,
         contentContainerStyle: styles.list,
+        ItemSeparatorComponent: Rule,
         ListEmptyComponent: (
           <Text color="quiet" align="center" style={styles.empty}>
             {search || !emptyText ? t('common.noMatches') : emptyText}
@@ -147,6 +149,7 @@ const useStyles = themedStyles((colors) => ({
     backgroundColor: colors.page,
   },
   header: { paddingHorizontal: space.lg, paddingVertical: space.sm },
+  titleBar: { marginRight: -space.md },
   title: { flex: 1 },
   list: { paddingHorizontal: space.xs },
   empty: { padding: space.xl },

@@ -77,7 +77,13 @@ export function GoneScreen() {
 }
 
 const styles = StyleSheet.create({
-  header: { minHeight: 56, paddingTop: space.sm, paddingLeft: space.xs, paddingRight: space.sm },
+  header: {
+    minHeight: 56,
+    paddingTop: 6,
+    paddingBottom: 2,
+    paddingLeft: space.xs,
+    paddingRight: space.sm,
+  },
   tabHeader: { paddingLeft: space.lg, paddingRight: space.lg },
   title: { flex: 1 },
   tabTitle: { flexGrow: 1, marginRight: space.sm },

@@ -1,9 +1,11 @@
 import { type ReactNode, useState } from 'react';
+import { ScrollView, StyleSheet } from 'react-native';
 import { DATE_PRESETS, type DatePreset, resolveDates } from '../../domain/time/dateChoice';
 import { ALL_TIME, type Day, type DayRange } from '../../domain/time/days';
 import type { FilterChoice } from '../../hooks/useFilter';
 import { useWords } from '../../hooks/useWords';
 import { useBook, useToday } from '../../hooks/useWorkspace';
+import { space } from '../../theme/tokens';
 import { Pill } from '../Button';
 import { DayChooser } from '../DayChooser';
 import { Inline } from '../layout';
@@ -38,7 +40,13 @@ export function FilterBar({ choice, parties, onChange, children }: FilterBarProp
 
   return (
     <>
-      <Inline wrap>
+      <ScrollView
+        horizontal
+        showsHorizontalScrollIndicator={false}
+        keyboardShouldPersistTaps="handled"
+        style={styles.strip}
+        contentContainerStyle={styles.pills}
+      >
         <ChoicePill
           title={t('filter.dates')}
           value={typeof dates === 'string' ? dates : 'custom'}
@@ -55,6 +63,7 @@ export function FilterBar({ choice, parties, onChange, children }: FilterBarProp
           }))}
           onChange={chooseDates}
         />
+        {children}
         {parties.map((type) => (
           <ChoicePill
             key={type}
@@ -68,8 +77,7 @@ export function FilterBar({ choice, parties, onChange, children }: FilterBarProp
             onChange={(id) => onChange({ [`${type}Id`]: id })}
           />
         ))}
-        {children}
-      </Inline>
+      </ScrollView>
       {isPickingDays && typeof dates !== 'string' && (
         <RangeEnds range={dates} onChange={(range) => onChange({ dates: range })} />
       )}
@@ -100,3 +108,9 @@ function RangeEnds({ range, onChange }: { range: DayRange; onChange(range: DayRa
     </Inline>
   );
 }
+
+const styles = StyleSheet.create({
+  // It runs to the screen's edges, so that a pill cut off there shows that it scrolls.
+  strip: { flexGrow: 0, marginHorizontal: -space.lg },
+  pills: { flexGrow: 1, gap: space.sm, paddingHorizontal: space.lg },
+});

@@ -3,7 +3,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { usePullToSync } from '../../hooks/usePullToSync';
 import { space } from '../../theme/tokens';
-import { useCardStyles } from '../Card';
+import { Rule, useCardStyles } from '../Card';
 import { SectionHeading } from './SectionHeading';
 
 export interface ListGroup<Item> {
@@ -79,7 +79,7 @@ export function GroupedList<Item>({
               line.isLast ? styles.last : styles.joinedBelow,
             ]}
           >
-            {!line.isFirst && <View style={card.rule} />}
+            {!line.isFirst && <Rule />}
             {renderItem(line.item)}
           </View>
         )

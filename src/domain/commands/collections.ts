@@ -52,15 +52,17 @@ export const recordCollection =
     return first?.id ?? refuse('nothingChosen');
   };
 
+const FIXED_FIELDS = ['dueId', 'srId', 'shopId', 'source'] as const;
+
 export const editCollection =
-  (id: string, changes: Partial<CollectionFields & Pick<Collection, 'source'>>): Command =>
+  (id: string, changes: Partial<CollectionFields>): Command =>
   (draft) => {
     const record = draft.require('collection', id);
     const { due } = draft.book.balanceOf(record.dueId) ?? refuse('gone');
     const edited = draft.edit(record, changes);
     if (edited === record) return id;
 
-    if (edited.dueId !== record.dueId || edited.source !== record.source) {
+    if (FIXED_FIELDS.some((field) => edited[field] !== record[field])) {
       refuse('collectionDueFixed', 'dueId');
     }
     if (record.source === 'fund') refuse('creditFixed');

@@ -75,6 +75,7 @@ export const parties = {
   team: {
     title: 'Teams',
     heading: 'Outstanding by team',
+    members: 'In this team',
     none: 'No teams yet',
     noneHint: 'Every SR belongs to a team. Add the first one.',
   },

@@ -98,7 +98,7 @@ export function CountRow({ row, counter }: { row: string; counter: CashCounter }
 
 const styles = StyleSheet.create({
   row: { columnGap: 0 },
-  piecesBox: { width: 62, paddingHorizontal: space.xs },
+  piecesBox: { width: 60, marginHorizontal: 2, paddingHorizontal: space.xs },
   pieces: { textAlign: 'center' },
   amountBox: { width: 160 },
   amount: { textAlign: 'right' },

@@ -6,7 +6,7 @@ import {
   BottomSheetScrollView,
 } from '@gorhom/bottom-sheet';
 import { type ReactNode, useEffect, useRef } from 'react';
-import { BackHandler, Keyboard, View } from 'react-native';
+import { BackHandler, Keyboard, Platform, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Button, IconButton } from '../../components/Button';
 import { FittedAmount } from '../../components/FittedAmount';
@@ -57,6 +57,7 @@ export function CountSheet({ counter, onUseTotal, onClose, children }: CountShee
   useEffect(() => {
     Keyboard.dismiss();
     sheet.current?.present();
+    if (Platform.OS !== 'android') return undefined;
     const back = BackHandler.addEventListener('hardwareBackPress', () => {
       sheet.current?.dismiss();
       return true;

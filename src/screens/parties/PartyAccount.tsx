@@ -57,17 +57,14 @@ export function PartyAccount({ party, about, tools }: PartyAccountProps) {
           {about}
         </Text>
         <HeroCard>
-          <Inline stretch>
-            <HeroFigure
-              fill
-              label={t('party.outstanding')}
-              amount={money(outstandingOf(dues, today).amount)}
-            />
-            {type === 'sr' && (
-              <HeroFigure fill label={t('figure.fund')} amount={money(book.fundOf(id))} />
-            )}
-          </Inline>
+          <HeroFigure
+            label={t('party.outstanding')}
+            amount={money(outstandingOf(dues, today).amount)}
+          />
           {dues.length > 0 && <AgeBands amounts={ageingOf(dues, today)} />}
+          {type === 'sr' && (
+            <HeroFigure isSmall label={t('figure.fund')} amount={money(book.fundOf(id))} />
+          )}
         </HeroCard>
       </Stack>
       <Inline wrap>{tools}</Inline>

@@ -38,24 +38,25 @@ function ReportLine({
 }) {
   const words = useWords();
   const name = cellText(title, row[title], words);
+  const detail = dotted(...details.map((column) => detailText(column, row[column], words)));
   return (
-    <Inline wrap accessible role="group" style={styles.line}>
-      <Stack style={styles.words}>
-        <Text variant="strong">
+    <Stack accessible role="group" style={styles.line}>
+      <Inline wrap>
+        <Text variant="strong" style={styles.words}>
           {row.rank ? `${cellText('rank', row.rank, words)}. ${name}` : name}
         </Text>
-        <Text variant="caption" color="quiet">
-          {dotted(...details.map((column) => detailText(column, row[column], words)))}
-        </Text>
-      </Stack>
-      <Inline wrap style={styles.figures}>
-        {figures.map((column) => (
-          <Text key={column} variant="small" align="right" isFigure style={styles.figure}>
-            {cellText(column, row[column], words)}
-          </Text>
-        ))}
+        <Inline wrap style={styles.figures}>
+          {figures.map((column) => (
+            <Text key={column} variant="small" align="right" isFigure style={styles.figure}>
+              {cellText(column, row[column], words)}
+            </Text>
+          ))}
+        </Inline>
       </Inline>
-    </Inline>
+      <Text variant="caption" color="quiet">
+        {detail}
+      </Text>
+    </Stack>
   );
 }
 

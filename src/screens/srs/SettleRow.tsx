@@ -22,7 +22,7 @@ interface SettleRowProps {
 export function SettleRow({ balance: { due, remaining }, typed, onChange }: SettleRowProps) {
   const { t, money, typedMoney, shortDay } = useWords();
   const shop = useBook().nameOf(due.shopId);
-  const about = dotted(money(remaining), shortDay(due.date), due.note);
+  const about = dotted(shortDay(due.date), due.note);
   const isTicked = typed.trim() !== '';
   const parsed = parseAmount(typed);
 
@@ -43,7 +43,7 @@ export function SettleRow({ balance: { due, remaining }, typed, onChange }: Sett
         <Tappable
           role="checkbox"
           isOn={isTicked}
-          label={`${shop}, ${about}`}
+          label={`${shop}, ${money(remaining)}, ${about}`}
           onPress={() => onChange(isTicked ? '' : typedMoney(remaining))}
           style={styles.tick}
         >
@@ -56,7 +56,10 @@ export function SettleRow({ balance: { due, remaining }, typed, onChange }: Sett
             <Text variant="strong" numberOfLines={2}>
               {shop}
             </Text>
-            <Text variant="caption" color="quiet" numberOfLines={3}>
+            <Text variant="small" color="link" isFigure>
+              {money(remaining)}
+            </Text>
+            <Text variant="caption" color="quiet" numberOfLines={2}>
               {about}
             </Text>
           </Stack>

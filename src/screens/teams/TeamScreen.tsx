@@ -42,7 +42,7 @@ export function TeamScreen({
       }
     >
       <GroupedList
-        groups={[{ title: t('count.srs', { count: srs.length }), items: srs }]}
+        groups={[{ title: t('team.members'), items: srs }]}
         keyOf={({ party }) => party.id}
         renderItem={(debtor) => <DebtorRow {...debtor} />}
         header={

@@ -53,6 +53,11 @@ export class Vault {
       .map((key) => key.slice(this.prefix.length) as ValueName);
   }
 
+  /** Rejects if the disk fails every read, as opposed to those of some values. */
+  async checkDisk(): Promise<void> {
+    await this.disk.getItem(this.prefix);
+  }
+
   /** Null if the value is missing, or cannot be read or decrypted. */
   async read<Content>(name: ValueName): Promise<Content | null> {
     const key = this.prefix + name;

@@ -55,7 +55,10 @@ export async function readStoredBook(
     { length: journalEnd - checkpointNumber },
     (_, index): ValueName => `journal/${checkpointNumber + index + 1}`,
   );
-  const { unreadable: setAside = [], underLostKey = [] } = checkpoint ?? {};
+  const olderJournal = numbersOf(names, 'journal')
+    .filter((number) => number <= checkpointNumber)
+    .map((number): ValueName => `journal/${number}`);
+  const { unreadable: setAside = olderJournal, underLostKey = [] } = checkpoint ?? {};
 
   const changes = await readChanges(
     vault,
@@ -66,6 +69,7 @@ export async function readStoredBook(
   const isUnread = (name: ValueName) => !changes.has(name);
   const lost = [...pageNames, ...journalNames].filter(isUnread);
   if (checkpointNumber > 0 && !checkpoint) lost.push(checkpointName);
+  if (lost.length > 0) await vault.checkDisk();
 
   const archivedNames = checkpoint ? pageNames.filter((name) => changes.has(name)) : [];
   const pages = archivedNames.map((name): Page => ({
