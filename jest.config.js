@@ -19,6 +19,7 @@ const onPhone = (platform) => ({
   testMatch: ['<rootDir>/test/phone/**/*.test.ts?(x)'],
   resolver: 'react-native-worklets/jest/resolver',
   setupFiles: ['react-native-gesture-handler/jestSetup', '<rootDir>/test/phone/setup.ts'],
+  transform: { '\\.mjs$': 'babel-jest' },
   transformIgnorePatterns: [
     expoPackages.replace(
       '(?!(',

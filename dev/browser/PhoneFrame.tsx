@@ -1,6 +1,12 @@
 import { type ReactNode, useEffect, useState } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
 
+/** A browser wants every modal named. A phone does not, so the dropdown library offers no way to. */
+function nameDialogByItsHeading({ target }: FocusEvent) {
+  const dialog = (target as Element).closest('[aria-modal]:not([aria-label])');
+  dialog?.setAttribute('aria-label', dialog.querySelector('[role=heading]')?.textContent ?? '');
+}
+
 /** Shows the app at a phone's width, in one tab at a time, as a phone runs one copy of it. */
 export function PhoneFrame({ children }: { children: ReactNode }) {
   const [isOnlyTab, setIsOnlyTab] = useState(true);
@@ -10,6 +16,11 @@ export function PhoneFrame({ children }: { children: ReactNode }) {
     tabs.postMessage('opened');
     tabs.onmessage = () => setIsOnlyTab(false);
     return () => tabs.close();
+  }, []);
+
+  useEffect(() => {
+    document.addEventListener('focusin', nameDialogByItsHeading);
+    return () => document.removeEventListener('focusin', nameDialogByItsHeading);
   }, []);
 
   return (

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { CURRENCIES, MAX_AMOUNT } from '../../src/domain/money/currencies';
 import { formatPlainDecimal } from '../../src/domain/money/formatAmount';
 import { TEXT_LIMITS } from '../../src/domain/records/fields';

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { generateBook, SAMPLE_BOOK } from '../../dev/sample/generateBook';
 import { Book } from '../../src/domain/book/Book';
 import { sumOf } from '../../src/domain/lists';

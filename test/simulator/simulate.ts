@@ -14,7 +14,7 @@ const DAY_MS = 86_400_000;
 const same = (label) => label;
 
 /** Three phones on one account, through bad networks, wrong clocks, kills and failing disks. */
-export async function simulate(seed) {
+async function simulate(seed) {
   const random = new Random(seed);
   const cloud = new MemoryCloud();
   const network = new UnreliableNetwork(cloud, random);

@@ -5,16 +5,17 @@ import serveFiles from 'sirv';
 import { LOOPBACK } from '../../dev/emulators/settings';
 import { startEmulators } from '../../dev/emulators/startEmulators';
 import { expoCommand } from '../../dev/tools/loopback';
-import { CACHE } from '../../dev/tools/paths';
+import { CACHE, ROOT } from '../../dev/tools/paths';
 import { chromiumPath, requireFreePorts } from '../../dev/tools/prerequisites';
 import { TEST_PORTS } from './ports';
 
-async function serveProductionBuild(processes) {
+export async function serveProductionBuild(processes) {
   const folder = path.join(CACHE, `web-${TEST_PORTS.app}`);
   await processes.run(
     'The web build',
     process.execPath,
-    expoCommand('export', 'dev', '--platform', 'web', '--output-dir', folder),
+    expoCommand('export', '--platform', 'web', '--output-dir', folder),
+    { cwd: path.join(ROOT, 'dev') },
   );
   await once(
     createServer(serveFiles(folder, { dev: true })).listen(TEST_PORTS.app, LOOPBACK),

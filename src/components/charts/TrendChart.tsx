@@ -16,7 +16,7 @@ const MAX_BAR_WIDTH = 14;
 /** Half an axis label's height, so that each label is centred on its rule. */
 const INSET = 8;
 
-export interface Series {
+interface Series {
   readonly label: string;
   readonly amounts: readonly number[];
 }

@@ -6,7 +6,7 @@ import { space } from '../../theme/tokens';
 import { Rule, useCardStyles } from '../Card';
 import { SectionHeading } from './SectionHeading';
 
-export interface ListGroup<Item> {
+interface ListGroup<Item> {
   readonly title?: string;
   readonly total?: string;
   readonly items: readonly Item[];

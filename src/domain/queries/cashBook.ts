@@ -15,7 +15,7 @@ interface CashFilter extends EntryFilter {
   readonly text?: string;
 }
 
-export interface CashRow extends HistoryRow {
+interface CashRow extends HistoryRow {
   readonly balanceAfter: number;
 }
 

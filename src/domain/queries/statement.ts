@@ -5,7 +5,7 @@ import type { Shop, Sr } from '../records/schema';
 import { type DayRange, isWithin } from '../time/days';
 import { accountEntriesOf } from './partyEntries';
 
-export interface StatementLine {
+interface StatementLine {
   readonly entry: Entry;
   readonly change: number;
   readonly balance: number;

@@ -4,8 +4,7 @@ import type { Day, DayRange } from '../time/days';
 import { type Period, rangeOf, shiftPeriod } from '../time/periods';
 import { entriesIn, type EntryFilter } from './filter';
 
-export const TREND_UNITS = ['day', 'month'] as const;
-export type TrendUnit = (typeof TREND_UNITS)[number];
+export type TrendUnit = 'day' | 'month';
 
 export interface TrendPoint {
   /** The first day of the point's day or month. */

@@ -17,7 +17,7 @@ export type FieldProblem =
   | 'countInvalid';
 
 export const TEXT_LIMITS = { name: 60, line: 120, note: 500 } as const;
-export const MAX_COUNT_ROWS = 24;
+const MAX_COUNT_ROWS = 24;
 
 /**
  * Counted cash. A key is a note's or coin's value in minor units and holds how many there were;

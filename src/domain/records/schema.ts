@@ -141,7 +141,6 @@ export type Collection = RecordOf<'collection'>;
 export type CashReceipt = RecordOf<'cashReceipt'>;
 export type Deposit = RecordOf<'deposit'>;
 export type GoodsReceipt = RecordOf<'goodsReceipt'>;
-export type GoodsReturn = RecordOf<'return'>;
 export type MarketTransfer = RecordOf<'marketTransfer'>;
 
 /** The named things that entries refer to. */

@@ -58,9 +58,9 @@ export type ReportRow = Readonly<Partial<Record<Column, Cell>>> & {
 };
 
 /** What a report can be broken down by. */
-export type Breakdown = 'shop' | 'sr' | 'day' | 'month';
+type Breakdown = 'shop' | 'sr' | 'day' | 'month';
 
-export interface ReportRequest {
+interface ReportRequest {
   readonly filter: EntryFilter;
   readonly today: Day;
   readonly breakdown?: Breakdown;

@@ -70,7 +70,10 @@ export function OpenDueActions({ balance: { due, remaining } }: { balance: DueBa
       <Button
         fill
         label={t('due.collect')}
-        onPress={() => navigation.navigate('CollectionForm', { dueId: due.id })}
+        // In this screen's place, so that saving leads back to the list with the next due in it.
+        onPress={() =>
+          navigation.dispatch(StackActions.replace('CollectionForm', { dueId: due.id }))
+        }
       />
     </Inline>
   );

@@ -40,7 +40,7 @@ function ReportLine({
   const name = cellText(title, row[title], words);
   const detail = dotted(...details.map((column) => detailText(column, row[column], words)));
   return (
-    <Stack accessible role="group" style={styles.line}>
+    <Stack accessible role="group" tabIndex={0} style={styles.line}>
       <Inline wrap>
         <Text variant="strong" style={styles.words}>
           {row.rank ? `${cellText('rank', row.rank, words)}. ${name}` : name}

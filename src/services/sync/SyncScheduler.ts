@@ -1,6 +1,6 @@
 import type { SyncResult } from './SyncEngine';
 
-export const CHECK_INTERVAL_MS = 15_000;
+const CHECK_INTERVAL_MS = 15_000;
 const MAX_BACK_OFF_MS = 5 * 60_000;
 
 /** Decides when to sync. Requests made during a sync are served together by the next one. */

@@ -111,7 +111,11 @@ export async function tourBook(app, visit) {
   const peek = async (name, button) => {
     await app.tap(button);
     await visit(name);
-    await ((await app.dialog.isVisible()) ? page.keyboard.press('Escape') : app.back());
+    await ((await app.dialog.isVisible())
+      ? app.answer(
+          new RegExp(['close', 'cancel', 'ok'].map((key) => `^${t(`common.${key}`)}$`).join('|')),
+        )
+      : app.back());
   };
   const discard = async () => {
     await app.back();
