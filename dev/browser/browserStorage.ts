@@ -13,9 +13,8 @@ const scriptCryptography: Cryptography = {
   async cipherFor(key) {
     const aes = (storageKey: string) => managedNonce(gcm)(toByteArray(key), bytesOf(storageKey));
     return {
-      seal: async (text, storageKey) => fromByteArray(aes(storageKey).encrypt(bytesOf(text))),
-      open: async (sealed, storageKey) =>
-        new TextDecoder().decode(aes(storageKey).decrypt(toByteArray(sealed))),
+      seal: async (plain, storageKey) => fromByteArray(aes(storageKey).encrypt(plain)),
+      open: async (sealed, storageKey) => aes(storageKey).decrypt(toByteArray(sealed)),
     };
   },
 };

@@ -28,6 +28,8 @@ function notesFor(amount: number) {
 
 /** What a delivery assistant does in a day, one entry at a time. */
 export class Trade {
+  /** Oldest first. */
+  private readonly openDueIds: string[] = [];
   private billNumber = 4000;
   private allocationCount = 0;
   private handOverCount = 0;
@@ -141,21 +143,28 @@ export class Trade {
     const id = this.run(assignDue({ shopId, srId, amount, date, note, applyCredit }));
     if (random.chance(0.02)) this.run(editDue(id, { amount: amount + 100 * TAKA }));
     else if (!applyCredit && random.chance(0.01)) this.run(deleteRecord(id));
+    if (this.remainingOn(id) > 0) this.openDueIds.push(id);
+  }
+
+  private remainingOn(dueId: string): number {
+    return this.book.balanceOf(dueId)?.remaining ?? 0;
   }
 
   /** The more dues are open, the likelier a visit is a collection, so their number levels off. */
   private collect(date: Day): boolean {
-    const { random } = this;
-    const open = this.book.openDues();
-    if (!random.chance(open.length / (this.parties.shops.length * 3))) return false;
-    // The younger of two, so that some dues grow old.
-    const [one, other] = [random.pick(open), random.pick(open)];
-    const { due, remaining } = one.due.date > other.due.date || random.chance(0.25) ? one : other;
+    const { random, openDueIds } = this;
+    if (!random.chance(openDueIds.length / (this.parties.shops.length * 3))) return false;
+    // Mostly the younger of two, so that some dues grow old.
+    const anyPlace = () => random.between(0, openDueIds.length - 1);
+    const place = Math.max(anyPlace(), random.chance(0.75) ? anyPlace() : 0);
+    const dueId = openDueIds[place] ?? '';
+    const remaining = this.remainingOn(dueId);
     const part = roundDown(Math.floor(remaining / 2), 500 * TAKA);
     const withExcess = roundDown(remaining, 100 * TAKA) + 100 * TAKA;
     const amount =
       part > 0 && random.chance(0.2) ? part : random.chance(0.12) ? withExcess : remaining;
-    this.run(recordCollection({ dueId: due.id, amount, date, spreadExcess: false }));
+    this.run(recordCollection({ dueId, amount, date, spreadExcess: false }));
+    if (amount >= remaining) openDueIds.splice(place, 1);
     return true;
   }
 }

@@ -1,5 +1,5 @@
 import { useMemo, useState } from 'react';
-import type { EntryFilter } from '../domain/queries/filter';
+import type { Scope } from '../domain/queries/figures';
 import { type DateChoice, resolveDates } from '../domain/time/dateChoice';
 import { useMarket } from './useMarket';
 import { useToday } from './useWorkspace';
@@ -24,7 +24,7 @@ export function useFilter(initial?: Partial<FilterChoice>) {
     ...initial,
   });
   const filter = useMemo(
-    (): EntryFilter => ({ ...choice, range: resolveDates(choice.dates, today) }),
+    (): Scope => ({ ...choice, range: resolveDates(choice.dates, today) }),
     [choice, today],
   );
   const choose = (changes: Partial<FilterChoice>) =>

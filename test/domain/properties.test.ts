@@ -5,7 +5,7 @@ import { sumOf } from '../../src/domain/lists';
 import { cashBookOf, cashSummaryOf } from '../../src/domain/queries/cashBook';
 import { figuresOf } from '../../src/domain/queries/figures';
 import { historyOf } from '../../src/domain/queries/history';
-import { ageingOf, debtorsIn, openDuesOf } from '../../src/domain/queries/outstanding';
+import { ageingOf, debtorsIn } from '../../src/domain/queries/outstanding';
 import { reviewItems } from '../../src/domain/queries/review';
 import { statementOf } from '../../src/domain/queries/statement';
 import { RECORD_TYPES } from '../../src/domain/records/schema';
@@ -122,7 +122,7 @@ test('outstanding by shop, by SR and by age add up to the same figure', () => {
   forAnyBookAndScope((book, { marketId }) => {
     const by = (type) =>
       sumOf(debtorsIn(book, type, marketId, 'amount', TODAY), ({ amount }) => amount);
-    const byAge = sumOf(ageingOf(openDuesOf(book, { marketId }), TODAY), (amount) => amount);
+    const byAge = sumOf(ageingOf(book.openDues({ marketId }), TODAY), (amount) => amount);
     expect([by('shop'), by('sr'), byAge]).toEqual(
       Array(3).fill(figuresOf(book, { marketId, range: ALL_TIME }).outstanding),
     );

@@ -26,10 +26,10 @@ export const nodeCryptography = {
   async cipherFor(encodedKey) {
     const key = Buffer.from(encodedKey, 'base64');
     return {
-      seal: async (text, storageKey) =>
-        sealBytes(key, Buffer.from(text), Buffer.from(storageKey)).toString('base64'),
+      seal: async (plain, storageKey) =>
+        sealBytes(key, plain, Buffer.from(storageKey)).toString('base64'),
       open: async (sealed, storageKey) =>
-        openBytes(key, Buffer.from(sealed, 'base64'), Buffer.from(storageKey)).toString(),
+        openBytes(key, Buffer.from(sealed, 'base64'), Buffer.from(storageKey)),
     };
   },
 };

@@ -1,12 +1,8 @@
 import { randomBytes } from 'node:crypto';
 import { openBytes, sealBytes } from './MemoryStorage';
 
-/** Expo takes a string as base64, and Android's `fromCombined` throws on one. */
-function bytesOnly(input) {
-  if (typeof input === 'string') throw new TypeError('Expected bytes');
-  return Buffer.from(input);
-}
-
+/** Expo takes a string as base64. */
+const bytesOf = (input) => Buffer.from(input, 'base64');
 const sealedData = (bytes) => ({ bytes, combined: async (encoding) => bytes.toString(encoding) });
 const aesKey = (bytes) => ({ bytes, encoded: async (encoding) => bytes.toString(encoding) });
 
@@ -15,11 +11,18 @@ export const expoCrypto = {
     generate: async () => aesKey(randomBytes(32)),
     import: async (text, encoding) => aesKey(Buffer.from(text, encoding)),
   },
-  AESSealedData: { fromCombined: (input) => sealedData(bytesOnly(input)) },
+  AESSealedData: {
+    fromCombined(input) {
+      if (typeof input === 'string') throw new TypeError('On Android this takes only bytes');
+      return sealedData(bytesOf(input));
+    },
+    fromParts: (iv, ciphertextWithTag) =>
+      sealedData(Buffer.concat([bytesOf(iv), bytesOf(ciphertextWithTag)])),
+  },
   aesEncryptAsync: async (plain, key, { additionalData }) =>
-    sealedData(sealBytes(key.bytes, bytesOnly(plain), bytesOnly(additionalData))),
+    sealedData(sealBytes(key.bytes, bytesOf(plain), bytesOf(additionalData))),
   aesDecryptAsync: async (sealed, key, { additionalData }) =>
-    new Uint8Array(openBytes(key.bytes, sealed.bytes, bytesOnly(additionalData))),
+    new Uint8Array(openBytes(key.bytes, sealed.bytes, bytesOf(additionalData))),
 };
 
 function keychainName(name) {

@@ -17,12 +17,10 @@ test('the cipher is standard AES-GCM, carries Bangla, and is bound to its storag
   const [ours, independent] = await Promise.all(
     [aesCryptography, nodeCryptography].map((kind) => kind.cipherFor(key)),
   );
-  const text = 'মায়ের দোয়া ৳500 😀';
-  const sealed = await ours.seal(text, 'page/1');
-  expect([await ours.open(sealed, 'page/1'), await independent.open(sealed, 'page/1')]).toEqual([
-    text,
-    text,
-  ]);
+  const plain = new TextEncoder().encode('মায়ের দোয়া ৳500 😀');
+  const sealed = await ours.seal(plain, 'page/1');
+  for (const cipher of [ours, independent])
+    expect([...(await cipher.open(sealed, 'page/1'))]).toEqual([...plain]);
   await expect(ours.open(sealed, 'page/2')).rejects.toThrow('unable to authenticate');
 });
 

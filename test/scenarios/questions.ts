@@ -1,5 +1,4 @@
 import { figuresOf } from '../../src/domain/queries/figures';
-import { entriesIn } from '../../src/domain/queries/filter';
 import { ageingOf, debtorsIn } from '../../src/domain/queries/outstanding';
 import { reviewItems } from '../../src/domain/queries/review';
 import { partyMatcher } from '../../src/domain/queries/search';
@@ -25,9 +24,7 @@ export const QUESTIONS = {
     const figures = figuresOf(book, { marketId, range: rangeNamed(period) });
     const byLabel = (pairs) => Object.fromEntries(pairs.map(([id, value]) => [labelOf(id), value]));
     const debtors = (type) => debtorsIn(book, type, null, 'name', today);
-    const balances = entriesIn(book, { marketId: null, range: ALL_TIME }).flatMap(
-      ({ id }) => book.balanceOf(id) ?? [],
-    );
+    const balances = book.entries({ types: ['due'] }).flatMap(({ id }) => book.balanceOf(id) ?? []);
     return {
       ...Object.fromEntries(FIGURES.map((name) => [name, figures[name]])),
       shops: byLabel(debtors('shop').map(({ party, amount }) => [party.id, amount])),

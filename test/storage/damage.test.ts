@@ -44,7 +44,7 @@ test.each([
 test('a book in a newer format is refused and left as it is', async () => {
   const key = lastKey('journal');
   const cipher = await nodeCryptography.cipherFor([...phone.storage.keys.values()][0]);
-  phone.storage.values.set(key, await cipher.seal('{"format":2}', key));
+  phone.storage.values.set(key, await cipher.seal('{"format":2}\n', key));
   const before = [...phone.storage.values];
   await expect(phone.launch()).rejects.toMatchObject({ failure: 'newerFormat' });
   expect([...phone.storage.values]).toEqual(before);

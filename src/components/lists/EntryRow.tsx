@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
-import { amountOf, type Entry } from '../../domain/book/entries';
+import { amountOf, type Entry, kindOf } from '../../domain/book/entries';
 import { useWords } from '../../hooks/useWords';
 import { useBook } from '../../hooks/useWorkspace';
-import { describeEntry, ENTRY_ICONS, kindOf } from './entryWords';
+import { describeEntry, ENTRY_ICONS } from './entryWords';
 import { Row, type RowProps } from './Row';
 
 /** Any entry in any list. It opens the entry; a list overrides what it would word differently. */

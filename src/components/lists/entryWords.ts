@@ -1,13 +1,13 @@
 import type { Book } from '../../domain/book/Book';
-import type { DueStatus, Entry } from '../../domain/book/entries';
+import { type DueStatus, type Entry, type EntryKind, kindOf } from '../../domain/book/entries';
 import { ageBandOf } from '../../domain/queries/outstanding';
-import type { DepositMethod, EntryType } from '../../domain/records/schema';
+import type { EntryType } from '../../domain/records/schema';
 import type { Words } from '../../hooks/useWords';
 import { dotted } from '../../i18n/formats';
 import type { IconName } from '../Icon';
 import type { Status } from './Row';
 
-export const ENTRY_ICONS: Record<EntryType | DepositMethod | 'credit', IconName> = {
+export const ENTRY_ICONS: Record<EntryType | EntryKind, IconName> = {
   due: 'receipt-outline',
   collection: 'checkmark-done-outline',
   credit: 'wallet-outline',
@@ -20,12 +20,6 @@ export const ENTRY_ICONS: Record<EntryType | DepositMethod | 'credit', IconName>
   return: 'arrow-undo-outline',
   marketTransfer: 'swap-horizontal',
 };
-
-/** An entry's kind as people name it, which is finer than its record type. */
-export function kindOf(entry: Entry) {
-  if (entry.type === 'deposit') return entry.method;
-  return entry.type === 'collection' && entry.source === 'fund' ? 'credit' : entry.type;
-}
 
 /** What was written on an entry, or what else is worth knowing of it at a glance. */
 export function remarkOf(entry: Entry, { t, money }: Words): string | null {

@@ -1,46 +1,61 @@
+import { recordsIn, type RecordTable, tablesOf } from '../records/RecordTable';
 import {
   type BookRecord,
-  type Collection,
   DEFAULT_SETTINGS,
-  type Due,
-  type EntryRecord,
   type PartyType,
   type RecordOf,
   type RecordType,
-  type Settings,
 } from '../records/schema';
-import type { DayRange } from '../time/days';
-import { Directory, type LinkedRecord } from './Directory';
-import { DueLedger } from './DueLedger';
+import { byEntryOrder } from '../records/stamps';
+import { ALL_TIME, type Day, type DayRange } from '../time/days';
+import { Directory } from './Directory';
 import type { DueBalance, Entry, Payment } from './entries';
-import { type DayEntries, Timeline } from './Timeline';
-import type { Totals } from './totals';
+import { isLive, Ledger } from './Ledger';
+import { lineReader } from './lineReader';
+import { collectionsOf, type LineParty, recordOf } from './lines';
+import { lineTest, type Selection } from './selection';
+import { Timeline } from './Timeline';
+import { addTotals, noTotals, type Totals, type TotalsByParty, totalsByParty } from './totals';
+import { balanceOf, entryOf, paymentOf } from './views';
 
 /**
  * An account's records in memory, with all that follows from them. What it holds depends only on
  * the records, never on the order in which they came: that is why two phones agree.
  */
 export class Book {
+  settings = DEFAULT_SETTINGS;
   /** The greatest entry stamp seen. */
   lastEntryStamp = 0;
-  private readonly records = new Map<string, BookRecord>([[DEFAULT_SETTINGS.id, DEFAULT_SETTINGS]]);
   private readonly directory = new Directory();
   private readonly timeline = new Timeline();
-  private readonly ledger = new DueLedger(this.timeline);
-  /** Live entries whose shop, SR or market has not been pulled yet. */
-  private readonly waiting = new Set<LinkedRecord>();
-  /** A collection from another phone can bring any of these back. */
-  private readonly deletedDues = new Map<string, Due>();
+  private readonly ledger = new Ledger();
 
   /** Takes each record in place of the one with its id. */
   apply(records: readonly BookRecord[]): void {
-    records.forEach(this.put);
-    this.ledger.replay();
+    this.load(tablesOf(records));
+  }
+
+  /** As `apply`, for one batch of tables. */
+  load(tables: readonly RecordTable[]): void {
+    const seenStamp = this.lastEntryStamp;
+    const linesOf = lineReader(tables[0]?.words ?? [], this.directory, this.timeline);
+    for (const table of tables) {
+      this.lastEntryStamp = Math.max(this.lastEntryStamp, table.outline.lastStamp);
+      if (table.outline.columns.date) {
+        this.ledger.put(table, linesOf(table), seenStamp);
+        continue;
+      }
+      for (const record of recordsIn([table])) {
+        if (record.type === 'settings') this.settings = record;
+        else if ('name' in record) this.directory.put(record);
+      }
+    }
+    this.ledger.settle();
   }
 
   /** Looks at the book as it would be with these edits, and leaves it as it was. */
   trial<Result>(edits: readonly BookRecord[], look: () => Result): Result {
-    const originals = edits.flatMap(({ id }) => this.records.get(id) ?? []);
+    const originals = edits.flatMap((edit) => this.stored(edit.id, edit) ?? []);
     this.apply(edits);
     try {
       return look();
@@ -49,38 +64,45 @@ export class Book {
     }
   }
 
-  /** A record as stored, deleted or not. */
-  stored(id: string): BookRecord | undefined {
-    return this.records.get(id);
-  }
-
-  /** The settings record is always there, and is not counted. */
+  /** Apart from the settings record, which is always there. */
   get recordCount(): number {
-    return this.records.size - 1;
+    return this.directory.partyCount + this.ledger.lineCount;
   }
 
-  allStored(): Iterable<BookRecord> {
-    return this.records.values();
+  /** A record as stored, deleted or not. Whatever else is known of it speeds the search. */
+  stored(
+    id: string,
+    known?: Partial<Pick<BookRecord, 'type' | 'entryStamp'>>,
+  ): BookRecord | undefined {
+    if (id === this.settings.id) return this.settings;
+    const listing = this.directory.find(id);
+    const line = listing ? undefined : this.ledger.index.find(id, known);
+    return line ? recordOf(line) : listing?.party;
+  }
+
+  /** In entry order. */
+  allStored(): BookRecord[] {
+    return [
+      this.settings,
+      ...this.directory.all(),
+      ...Array.from(this.ledger.index.all(), recordOf),
+    ].sort(byEntryOrder);
   }
 
   /** A record that is not deleted, or that a live record still names. */
-  live(id: string): BookRecord | undefined {
-    const record = this.records.get(id);
+  live(id: string, type?: RecordType): BookRecord | undefined {
+    const record = this.stored(id, { type });
     return record && (!record.deleted || this.isInUse(record)) ? record : undefined;
   }
 
   find<T extends RecordType>(type: T, id: string | null | undefined): RecordOf<T> | undefined {
-    const record = id ? this.live(id) : undefined;
+    const record = id ? this.live(id, type) : undefined;
     return record?.type === type ? (record as RecordOf<T>) : undefined;
   }
 
   isInUse(record: BookRecord): boolean {
-    if (record.type === 'due') return this.ledger.collectionCount(record.id) > 0;
+    if (record.type === 'due') return Boolean(this.ledger.index.find(record.id, record)?.next);
     return 'name' in record && this.directory.isInUse(record);
-  }
-
-  get settings(): Settings {
-    return this.find('settings', DEFAULT_SETTINGS.id) ?? DEFAULT_SETTINGS;
   }
 
   /** The live markets, teams, SRs or shops, in name order. */
@@ -90,115 +112,92 @@ export class Book {
 
   /** Empty for a party that has not been pulled yet. */
   nameOf(partyId: string): string {
-    const record = this.records.get(partyId);
-    return record && 'name' in record ? record.name : '';
+    return this.directory.find(partyId)?.party?.name ?? '';
   }
 
   /** An entry as it counts; undefined if it is deleted or still waits for a pull. */
   entry(id: string): Entry | undefined {
-    const record = this.live(id);
-    if (!record || !('date' in record)) return undefined;
-    if (record.type !== 'collection') return this.waiting.has(record) ? undefined : record;
-    return this.balanceOf(record.dueId)?.payments.find((payment) => payment.id === id);
-  }
-
-  /** The counted entries that name a shop, SR or team. Payments are reached through their dues. */
-  entriesOf(partyId: string): readonly LinkedRecord[] {
-    const entries = this.directory.entriesOf(partyId);
-    return this.waiting.size === 0 ? entries : entries.filter((entry) => !this.waiting.has(entry));
+    const line = this.directory.find(id) ? undefined : this.ledger.index.find(id);
+    return line?.countsOn ? entryOf(line) : undefined;
   }
 
   balanceOf(dueId: string): DueBalance | undefined {
-    return this.ledger.balanceOf(dueId);
+    const line = this.ledger.index.find(dueId, { type: 'due' });
+    return line?.kind === 'due' && line.countsOn ? balanceOf(line) : undefined;
   }
 
-  /** Open and partial dues, in no particular order. */
-  openDues(): DueBalance[] {
-    return [...this.ledger.open];
+  /** In no particular order. */
+  paymentsOn(dueId: string): Payment[] {
+    const line = this.ledger.index.find(dueId, { type: 'due' });
+    return line?.kind === 'due' && line.countsOn ? collectionsOf(line).map(paymentOf) : [];
+  }
+
+  /** Open and partial dues, whatever their dates, in no particular order. */
+  openDues(of: Omit<Selection, 'range' | 'types'> = {}): DueBalance[] {
+    return this.ledger.openDues().filter(lineTest(of, this.directory)).map(balanceOf);
+  }
+
+  goodsNumbered(allocationNo: string): RecordOf<'goodsReceipt'>[] {
+    return this.ledger.allocations.find(allocationNo);
   }
 
   fundOf(srId: string): number {
-    return this.ledger.fundOf(srId);
+    return this.directory.find(srId)?.replay?.fund ?? 0;
   }
 
-  /** In entry order. */
-  paymentsOf(srId: string): readonly Payment[] {
-    return this.ledger.paymentsOf(srId);
+  /** An SR's payments in entry order, from the first with at least this entry stamp. */
+  paymentsOf(srId: string, sinceStamp = 0): Payment[] {
+    return (this.directory.find(srId)?.replay?.since(sinceStamp) ?? []).map(paymentOf);
   }
 
   /** Payments whose split, SR or shop is not what a person last confirmed. */
   unconfirmedPayments(): Payment[] {
-    return [...this.ledger.unconfirmed];
+    return this.ledger.unconfirmed().map(paymentOf);
   }
 
-  /** Dues that one phone deleted while another collected on them. */
-  revivedDues(): Due[] {
-    return [...this.deletedDues.values()].filter((due) => this.isInUse(due));
+  /** Dues, shops, SRs and teams that one phone deleted while another used them. */
+  revived(): BookRecord[] {
+    const parties = this.directory.all().filter((party) => party.deleted && this.isInUse(party));
+    return [...parties, ...[...this.ledger.deletedDues].filter(isLive).map(recordOf)];
   }
 
-  totals(marketId: string | null, range: DayRange): Totals {
-    return this.timeline.totals(marketId, range);
+  totals(selection: Omit<Selection, 'types'>): Totals {
+    const { marketId, range = ALL_TIME, shopId, srId, teamId } = selection;
+    if (!shopId && !srId && !teamId) return this.timeline.totals(marketId, range);
+    const sum = noTotals();
+    this.tally(selection, 'market').forEach((totals) => addTotals(sum, totals));
+    return sum;
   }
 
-  /** Newest day first. Read it at once: it walks the book as it goes. */
-  days(range: DayRange): Iterable<DayEntries> {
-    return this.timeline.days(range);
+  /** Totals by the id of each shop or SR that has any entry. */
+  totalsBy(party: 'shop' | 'sr', selection: Selection): Map<string, Totals> {
+    const tallied = this.tally(selection, party === 'shop' ? 'other' : 'sr');
+    return new Map([...tallied].map(([{ id }, totals]) => [id, totals]));
   }
 
-  private readonly put = (record: BookRecord): void => {
-    const before = this.records.get(record.id);
-    this.records.set(record.id, record);
-    if (record.entryStamp > this.lastEntryStamp) this.lastEntryStamp = record.entryStamp;
+  /** The days that have any entry, newest first. */
+  activeDays(range: DayRange): Day[] {
+    return Array.from(this.timeline.days(range), ({ key }) => key);
+  }
 
-    if (before && 'date' in before) this.withdraw(before);
-    if ('date' in record) {
-      this.enter(record);
-    } else if (record.type !== 'settings') {
-      this.directory.put(record);
-      if (!before) this.admitWaiting(record.id);
-    }
-  };
-
-  private enter(record: EntryRecord): void {
-    if (record.deleted) {
-      if (record.type === 'due') this.deletedDues.set(record.id, record);
-      if (!this.isInUse(record)) return;
-    }
-    if (record.type === 'collection') {
-      this.changeCollections(record, 'addCollection');
-    } else if (this.directory.link(record)) {
-      this.timeline.add(record);
-      if (record.type === 'due') this.ledger.addDue(record);
-    } else {
-      this.waiting.add(record);
+  /** Newest day first, and unordered within a day. Read it at once: it walks the book as it goes. */
+  *days(selection: Selection): Generator<{ day: Day; entries: Entry[] }> {
+    const isMeant = lineTest(selection, this.directory);
+    for (const { key, lines } of this.timeline.days(selection.range ?? ALL_TIME)) {
+      const meant = lines.filter(isMeant);
+      if (meant.length > 0) yield { day: key, entries: meant.map(entryOf) };
     }
   }
 
-  private withdraw(record: EntryRecord): void {
-    if (record.deleted) {
-      this.deletedDues.delete(record.id);
-      if (!this.isInUse(record)) return;
-    }
-    if (record.type === 'collection') return this.changeCollections(record, 'removeCollection');
-    this.directory.unlink(record);
-    if (this.waiting.delete(record)) return;
-    this.timeline.remove(record);
-    if (record.type === 'due') this.ledger.removeDue(record);
+  entries(selection: Selection): Entry[] {
+    return [...this.days(selection)].flatMap(({ entries }) => entries);
   }
 
-  /** A deleted due lives or not by its collections, so it is entered afresh around the change. */
-  private changeCollections(record: Collection, change: 'addCollection' | 'removeCollection') {
-    const deletedDue = this.deletedDues.get(record.dueId);
-    if (deletedDue) this.withdraw(deletedDue);
-    this.ledger[change](record);
-    if (deletedDue) this.enter(deletedDue);
-  }
-
-  private admitWaiting(partyId: string): void {
-    for (const record of [...this.waiting]) {
-      if (!Object.values(record).includes(partyId)) continue;
-      this.withdraw(record);
-      this.enter(record);
-    }
+  private tally(selection: Selection, party: LineParty): TotalsByParty {
+    const isMeant = lineTest(selection, this.directory);
+    const tallied: TotalsByParty = new Map();
+    for (const { lines } of this.timeline.days(selection.range ?? ALL_TIME))
+      totalsByParty(lines.filter(isMeant), party, tallied);
+    return tallied;
   }
 }

@@ -1,61 +1,56 @@
-import { obtain, removeItem } from '../lists';
-import type { Collection, EntryRecord, Party, PartyType, RecordOf } from '../records/schema';
+import { obtain } from '../lists';
+import type { Party, PartyType, RecordOf } from '../records/schema';
 import { compareText, foldText } from '../text';
+import type { SrReplay } from './SrReplay';
 
-/** A collection counts under its due's parties, so it is not linked to any of its own. */
-export type LinkedRecord = Exclude<EntryRecord, Collection>;
-
-interface Listing {
-  /** Undefined until it is pulled. */
+/** What entries point at. It exists from the first mention of its id, pulled or not. */
+export interface Listing {
+  readonly id: string;
   party: Party | undefined;
-  /** The live entries that name it. Markets are never deleted, so theirs are not kept. */
-  readonly entries: LinkedRecord[];
+  isPulled: boolean;
+  /** How many live entries name it as their shop, SR or team. */
+  useCount: number;
+  /** An SR's collections. */
+  replay: SrReplay | undefined;
 }
 
-const newListing = (): Listing => ({ party: undefined, entries: [] });
+const newListing = (id: string, isPulled = false): Listing => ({
+  id,
+  party: undefined,
+  isPulled,
+  useCount: 0,
+  replay: undefined,
+});
 
-/** Markets, teams, SRs and shops, and which live entries name each. */
+/** Markets, teams, SRs and shops. */
 export class Directory {
+  readonly nobody = newListing('', true);
+  partyCount = 0;
   private readonly listings = new Map<string, Listing>();
   private readonly byName = new Map<PartyType, Party[]>();
 
+  readonly listingOf = (id: string): Listing =>
+    this.listings.get(id) ?? obtain(this.listings, id, () => newListing(id));
+
+  find(id: string): Listing | undefined {
+    return this.listings.get(id);
+  }
+
   put(party: Party): void {
-    obtain(this.listings, party.id, newListing).party = party;
+    const listing = this.listingOf(party.id);
+    if (!listing.isPulled) this.partyCount += 1;
+    listing.party = party;
+    listing.isPulled = true;
     this.byName.delete(party.type);
   }
 
-  /** Returns whether the entry's shop, SR and markets have all been pulled. */
-  link(entry: LinkedRecord): boolean {
-    switch (entry.type) {
-      case 'due':
-      case 'return': {
-        const hasShop = this.listUnder(entry.shopId, entry);
-        return this.listUnder(entry.srId, entry) && hasShop && this.has(entry.marketId);
-      }
-      case 'cashReceipt':
-        return this.listUnder(entry.srId, entry) && this.has(entry.marketId);
-      case 'goodsReceipt':
-        this.listUnder(entry.teamId, entry);
-        return this.has(entry.marketId);
-      case 'deposit':
-        return this.has(entry.marketId);
-      case 'marketTransfer':
-        return this.has(entry.fromMarketId) && this.has(entry.toMarketId);
-    }
+  all(): Party[] {
+    return [...this.listings.values()].flatMap(({ party }) => party ?? []);
   }
 
-  unlink(entry: LinkedRecord): void {
-    if ('shopId' in entry) removeItem(this.entriesOf(entry.shopId), entry);
-    if ('srId' in entry) removeItem(this.entriesOf(entry.srId), entry);
-    if ('teamId' in entry) removeItem(this.entriesOf(entry.teamId), entry);
-  }
-
-  entriesOf(partyId: string): LinkedRecord[] {
-    return this.listings.get(partyId)?.entries ?? [];
-  }
-
+  /** A market always is: it is archived, never deleted. */
   isInUse(party: Party): boolean {
-    if (party.type === 'market' || this.entriesOf(party.id).length > 0) return true;
+    if (party.type === 'market' || this.listingOf(party.id).useCount > 0) return true;
     return party.type === 'team' && this.live('sr').some((sr) => sr.teamId === party.id);
   }
 
@@ -66,20 +61,10 @@ export class Directory {
   }
 
   private sortedByName(type: PartyType): Party[] {
-    return [...this.listings.values()]
-      .flatMap(({ party }) => (party?.type === type ? [{ party, key: sortKey(party) }] : []))
+    return this.all()
+      .flatMap((party) => (party.type === type ? { party, key: sortKey(party) } : []))
       .sort((a, b) => compareText(a.key, b.key))
       .map(({ party }) => party);
-  }
-
-  private has(partyId: string): boolean {
-    return this.listings.get(partyId)?.party !== undefined;
-  }
-
-  private listUnder(partyId: string, entry: LinkedRecord): boolean {
-    const listing = obtain(this.listings, partyId, newListing);
-    listing.entries.push(entry);
-    return listing.party !== undefined;
   }
 }
 

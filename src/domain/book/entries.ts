@@ -1,4 +1,4 @@
-import type { Collection, Due, EntryRecord } from '../records/schema';
+import type { Collection, DepositMethod, Due, EntryRecord, EntryType } from '../records/schema';
 import { byEntryOrder } from '../records/stamps';
 import { compareText } from '../text';
 import type { Day } from '../time/days';
@@ -11,7 +11,6 @@ export interface DueBalance {
   readonly paid: number;
   readonly remaining: number;
   readonly status: DueStatus;
-  readonly payments: readonly Payment[];
 }
 
 export interface Split {
@@ -41,14 +40,16 @@ export interface Payment extends Split {
 /** Whatever counts in the book's figures. */
 export type Entry = Exclude<EntryRecord, Collection> | Payment;
 
-export function amountOf(entry: Entry): number {
-  return 'value' in entry ? entry.value : entry.amount;
+/** An entry's kind as people name it, which is finer than its record type. */
+export type EntryKind = Exclude<EntryType, 'deposit'> | DepositMethod | 'credit';
+
+export function kindOf(entry: Entry): EntryKind {
+  if (entry.type === 'deposit') return entry.method;
+  return entry.type === 'collection' && entry.source === 'fund' ? 'credit' : entry.type;
 }
 
-export function isInMarket(entry: Entry, marketId: string | null): boolean {
-  if (marketId === null) return true;
-  if (entry.type !== 'marketTransfer') return entry.marketId === marketId;
-  return entry.fromMarketId === marketId || entry.toMarketId === marketId;
+export function amountOf(entry: Entry): number {
+  return 'value' in entry ? entry.value : entry.amount;
 }
 
 export function oldestFirst(a: Entry, b: Entry): number {

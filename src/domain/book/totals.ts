@@ -1,5 +1,6 @@
 import { obtain } from '../lists';
-import type { Entry } from './entries';
+import type { Listing } from './Directory';
+import type { Line, LineParty } from './lines';
 
 export function noTotals() {
   return {
@@ -19,6 +20,7 @@ export function noTotals() {
     applied: 0,
     dueCollections: 0,
     fund: 0,
+    fundAdded: 0,
     transferredIn: 0,
     transferredOut: 0,
   };
@@ -33,60 +35,55 @@ export function addTotals(sum: Totals, more: Readonly<Totals>): void {
   for (const name of TOTAL_NAMES) sum[name] += more[name];
 }
 
-export type TotalsByMarket = Map<string, Totals>;
+export type TotalsByParty = Map<Listing, Totals>;
 
 /** The one place that says what each kind of entry adds to. */
-export function totalsByMarket(entries: readonly Entry[]): TotalsByMarket {
-  const markets: TotalsByMarket = new Map();
-  entries.forEach((entry) => {
-    if (entry.type === 'marketTransfer') {
-      obtain(markets, entry.fromMarketId, noTotals).transferredOut += entry.value;
-      obtain(markets, entry.toMarketId, noTotals).transferredIn += entry.value;
-      return;
-    }
-    const totals = obtain(markets, entry.marketId, noTotals);
-    switch (entry.type) {
+export function totalsByParty(
+  lines: readonly Line[],
+  party: LineParty,
+  tallied: TotalsByParty = new Map(),
+): TotalsByParty {
+  for (let index = 0; index < lines.length; index++) {
+    const line = lines[index] as Line;
+    const totals = tallied.get(line[party]) ?? obtain(tallied, line[party], noTotals);
+    switch (line.kind) {
       case 'collection':
-        totals.applied += entry.appliedToDue;
-        totals.fund += entry.fundChange;
-        // For a credit these two cancel out, as no cash changes hands.
-        totals.dueCollections += entry.appliedToDue + entry.fundChange;
+        totals.applied += line.applied;
+        totals.dueCollections += line.amount;
+        if (line.applied === line.amount) break;
+        totals.fund += line.amount - line.applied;
+        totals.fundAdded += line.amount - line.applied;
         break;
       case 'due':
-        totals.assigned += entry.amount;
+        totals.assigned += line.amount;
         totals.dueCount += 1;
         break;
-      case 'cashReceipt':
-        totals.collected += entry.amount;
+      case 'credit':
+        totals.applied += line.applied;
+        totals.fund -= line.applied;
         break;
-      case 'deposit':
-        totals.deposit += entry.amount;
-        totals[entry.method] += entry.amount;
+      case 'cashReceipt':
+        totals.collected += line.amount;
+        break;
+      case 'bank':
+      case 'mobile':
+      case 'cash':
+        totals.deposit += line.amount;
+        totals[line.kind] += line.amount;
         totals.depositCount += 1;
         break;
       case 'goodsReceipt':
-        totals.received += entry.value;
+        totals.received += line.amount;
         totals.goodsCount += 1;
         break;
       case 'return':
-        totals.return += entry.value;
+        totals.return += line.amount;
         totals.returnCount += 1;
+        break;
+      case 'marketTransfer':
+        totals.transferredOut += line.amount;
+        obtain(tallied, line.other, noTotals).transferredIn += line.amount;
     }
-  });
-  return markets;
-}
-
-/** Adds up one market's share of the parts, or every market's if it is null. */
-export function totalsIn(parts: readonly TotalsByMarket[], marketId: string | null): Totals {
-  const sum = noTotals();
-  for (const markets of parts) {
-    markets.forEach((totals, id) => {
-      if (marketId === null || id === marketId) addTotals(sum, totals);
-    });
   }
-  return sum;
-}
-
-export function totalsOf(entries: readonly Entry[], marketId: string | null): Totals {
-  return totalsIn([totalsByMarket(entries)], marketId);
+  return tallied;
 }

@@ -69,7 +69,7 @@ export const editCollection =
     if (edited.date !== record.date && edited.date < due.date) {
       refuse('collectionBeforeDue', 'date', due.date);
     }
-    if (edited.amount !== record.amount) settleMoved(draft, due.srId);
+    if (edited.amount !== record.amount) settleMoved(draft, due);
     return id;
   };
 

@@ -13,6 +13,6 @@ export const deleteRecord =
     }
     draft.remove(record);
     const entry = book.entry(id);
-    if (entry?.type === 'collection') settleMoved(draft, entry.srId);
+    if (entry?.type === 'collection') settleMoved(draft, entry.due);
     return id;
   };

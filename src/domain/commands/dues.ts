@@ -30,7 +30,8 @@ export const applyCredit =
 export const editDue =
   (id: string, changes: Partial<DueFields>): Command =>
   (draft) => {
-    const { due, payments } = draft.book.balanceOf(id) ?? refuse('gone');
+    const { due } = draft.book.balanceOf(id) ?? refuse('gone');
+    const payments = draft.book.paymentsOn(id);
     const edited = draft.edit(due, withShopsMarket(draft, changes));
     if (payments.length === 0) return id;
 
@@ -43,6 +44,6 @@ export const editDue =
     if (firstCashDate && edited.date !== due.date && edited.date > firstCashDate) {
       refuse('dueAfterCollection', 'date', firstCashDate);
     }
-    if (edited.amount !== due.amount) settleMoved(draft, due.srId);
+    if (edited.amount !== due.amount) settleMoved(draft, due);
     return id;
   };

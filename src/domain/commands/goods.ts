@@ -19,22 +19,19 @@ export const editGoodsReceipt =
   (draft) => {
     const receipt = draft.require('goodsReceipt', id);
     const edited = draft.edit(receipt, changes);
-    if (edited.teamId !== receipt.teamId || allocationKey(edited) !== allocationKey(receipt)) {
+    if (
+      edited.teamId !== receipt.teamId ||
+      foldText(edited.allocationNo) !== foldText(receipt.allocationNo)
+    ) {
       cautionIfDuplicate(draft, edited);
     }
     return id;
   };
 
-const allocationKey = ({ allocationNo }: GoodsReceipt) => foldText(allocationNo);
-
-function cautionIfDuplicate(draft: Draft, receipt: GoodsReceipt): void {
-  const { id, teamId } = receipt;
-  const key = allocationKey(receipt);
+function cautionIfDuplicate(draft: Draft, { id, teamId, allocationNo }: GoodsReceipt): void {
   const twin = draft.book
-    .entriesOf(teamId)
-    .find(
-      (other) => other.type === 'goodsReceipt' && other.id !== id && allocationKey(other) === key,
-    );
+    .goodsNumbered(allocationNo)
+    .find((other) => other.teamId === teamId && other.id !== id);
   if (twin) draft.cautions.push({ kind: 'duplicateAllocation', teamId, date: twin.date });
 }
 

@@ -1,28 +1,32 @@
 import type { Payment, Split } from '../book/entries';
+import type { Due } from '../records/schema';
 import type { Draft } from './Draft';
 
 const splitOf = ({ appliedToDue, toFund }: Payment): Split => ({ appliedToDue, toFund });
 
 /**
- * Replays an SR with the draft's edits, and settles each collection whose split they move: its new
+ * Replays the draft's edits to a due, and settles each collection whose split they move: its new
  * split is stored, a credit is cut to what was applied, and a credit cut to nothing is deleted.
  */
-export function settleMoved(draft: Draft, srId: string): void {
+export function settleMoved(draft: Draft, { id: dueId, srId }: Due): void {
   const { book } = draft;
   const edits = draft.records();
-  const splitsBefore = new Map(
-    book.paymentsOf(srId).map((payment) => [payment.id, splitOf(payment)]),
+  // Nothing entered before this due's first collection can move.
+  const since = Math.min(...book.paymentsOn(dueId).map(({ entryStamp }) => entryStamp));
+  const paymentsBefore = new Map(
+    book.paymentsOf(srId, since).map((payment) => [payment.id, payment]),
   );
-  const moves = book.trial(edits, () =>
-    book.paymentsOf(srId).flatMap((payment) => {
-      const before = splitsBefore.get(payment.id);
-      if (!before) return [];
-      if (before.appliedToDue === payment.appliedToDue && before.toFund === payment.toFund)
-        return [];
+  const moves = book
+    .trial(edits, () => book.paymentsOf(srId, since))
+    .flatMap((payment) => {
       const { record, shopId, date } = payment;
-      return [{ record, shopId, date, before, after: splitOf(payment) }];
-    }),
-  );
+      const [before, after] = [
+        splitOf(paymentsBefore.get(payment.id) ?? payment),
+        splitOf(payment),
+      ];
+      const isSame = before.appliedToDue === after.appliedToDue && before.toFund === after.toFund;
+      return isSame ? [] : { record, shopId, date, before, after };
+    });
 
   for (const { record, ...move } of moves) {
     const { source } = record;

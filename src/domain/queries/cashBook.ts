@@ -1,16 +1,15 @@
 import type { Book } from '../book/Book';
-import { type Entry, isInMarket, newestFirst } from '../book/entries';
+import { newestFirst } from '../book/entries';
 import { sumOf } from '../lists';
 import { type CashReceipt, type Deposit, DEPOSIT_METHODS } from '../records/schema';
 import { figuresOf, netCashOf, type Scope } from './figures';
-import { type EntryFilter, partyFilter } from './filter';
 import type { HistoryDay, HistoryRow } from './history';
 import { entryMatcher } from './search';
 
 export const CASH_KINDS = ['cashReceipt', 'deposit', ...DEPOSIT_METHODS] as const;
 type CashKind = (typeof CASH_KINDS)[number];
 
-interface CashFilter extends EntryFilter {
+interface CashFilter extends Scope {
   readonly kind?: CashKind | null;
   readonly text?: string;
 }
@@ -31,28 +30,28 @@ export function cashSummaryOf(book: Book, scope: Scope) {
   };
 }
 
-const movesCash = (entry: Entry): entry is CashReceipt | Deposit =>
-  entry.type === 'cashReceipt' || entry.type === 'deposit';
-
 const isOfKind = (entry: CashReceipt | Deposit, kind: CashKind) =>
   entry.type === kind || (entry.type === 'deposit' && entry.method === kind);
 
 /** Balances run over every receipt and deposit; a filter only hides rows, so they stay true. */
 export function cashBookOf(book: Book, filter: CashFilter, rowLimit = Infinity) {
-  const { marketId, range, kind, text = '' } = filter;
-  const passes = partyFilter(book, filter);
+  const { marketId, range, srId, kind, text = '' } = filter;
   const matches = entryMatcher(book, text);
   const days: HistoryDay<CashRow>[] = [];
-  let balanceAfter = cashSummaryOf(book, filter).closing;
+  let balanceAfter = cashSummaryOf(book, { marketId, range }).closing;
   let rowCount = 0;
 
-  for (const { day, entries } of book.days(range)) {
+  for (const { day, entries } of book.days({
+    marketId,
+    range,
+    types: ['cashReceipt', 'deposit'],
+  })) {
     if (rowCount >= rowLimit) break;
     const rows: CashRow[] = [];
-    for (const entry of entries.filter(movesCash).sort(newestFirst)) {
-      if (!isInMarket(entry, marketId)) continue;
+    for (const entry of entries.sort(newestFirst) as (CashReceipt | Deposit)[]) {
+      const isOfSr = !srId || (entry.type === 'cashReceipt' && entry.srId === srId);
       const amount = entry.type === 'deposit' ? -entry.amount : entry.amount;
-      if ((!kind || isOfKind(entry, kind)) && passes(entry) && matches(entry)) {
+      if ((!kind || isOfKind(entry, kind)) && isOfSr && matches(entry)) {
         rows.push({ entry, amount, balanceAfter });
       }
       balanceAfter -= amount;

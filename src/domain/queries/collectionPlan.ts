@@ -3,7 +3,7 @@ import type { Split } from '../book/entries';
 import { sumOf } from '../lists';
 import { byEntryOrder } from '../records/stamps';
 import type { Day } from '../time/days';
-import { oldestDueFirst, type OpenDue, openDuesOf } from './outstanding';
+import { oldestDueFirst, type OpenDue } from './outstanding';
 
 export function splitAmount(amount: number, remaining: number): Split {
   const appliedToDue = Math.min(amount, remaining);
@@ -19,8 +19,10 @@ export function dueBefore(book: Book, collectionId: string): OpenDue | undefined
   const collection = book.find('collection', collectionId);
   const balance = collection && book.balanceOf(collection.dueId);
   if (!collection || !balance) return undefined;
-  const { due, payments } = balance;
-  const earlier = payments.filter((payment) => byEntryOrder(payment, collection) < 0);
+  const { due } = balance;
+  const earlier = book
+    .paymentsOn(due.id)
+    .filter((payment) => byEntryOrder(payment, collection) < 0);
   return { due, remaining: due.amount - sumOf(earlier, ({ appliedToDue }) => appliedToDue) };
 }
 
@@ -39,7 +41,8 @@ export function planCollection(
   { amount, date, spreadExcess }: { amount: number; date: Day; spreadExcess: boolean },
 ): CollectionPlan {
   const { id, shopId, srId } = balance.due;
-  const otherDues = openDuesOf(book, { shopId, srId })
+  const otherDues = book
+    .openDues({ shopId, srId })
     .filter(({ due }) => due.id !== id && due.date <= date)
     .sort(oldestDueFirst);
 

@@ -1,37 +1,29 @@
 import type { Book } from '../book/Book';
 import { amountOf, type Entry, newestFirst } from '../book/entries';
+import type { Selection } from '../book/selection';
 import { groupBy, sumOf } from '../lists';
 import type { EntryType } from '../records/schema';
 import { compareText } from '../text';
-import { ALL_TIME, type Day } from '../time/days';
-import { type Figures, figuresOf } from './figures';
-import { type EntryFilter, partyFilter } from './filter';
-import { openDuesOn } from './outstanding';
+import type { Day } from '../time/days';
+import { type Figures, figuresOf, type Scope } from './figures';
+import { openDuesAtEnd } from './outstanding';
 import { entryMatcher } from './search';
 
-/** What an entry adds to a figure, or null if it has no part in it. */
-type Contribution = (entry: Entry) => number | null;
-
-const every =
-  (type: EntryType): Contribution =>
-  (entry) =>
-    entry.type === type ? amountOf(entry) : null;
-
 /** Each history lists the entries behind the figure of the same name. */
-const CONTRIBUTIONS = {
-  received: every('goodsReceipt'),
-  collected: every('cashReceipt'),
-  deposit: every('deposit'),
-  return: every('return'),
-  assigned: every('due'),
-  transferred: every('marketTransfer'),
-  fund: (entry) => (entry.type === 'collection' && entry.fundChange) || null,
-  sold: (entry) => (entry.type === 'return' ? -entry.value : every('goodsReceipt')(entry)),
-  dueCollections: (entry) =>
-    entry.type === 'collection' && entry.source === 'cash' ? entry.amount : null,
-} satisfies Partial<Record<keyof Figures, Contribution>>;
+const LISTED_TYPES = {
+  received: ['goodsReceipt'],
+  collected: ['cashReceipt'],
+  deposit: ['deposit'],
+  return: ['return'],
+  assigned: ['due'],
+  outstanding: ['due'],
+  transferred: ['marketTransfer'],
+  fund: ['collection'],
+  sold: ['goodsReceipt', 'return'],
+  dueCollections: ['collection'],
+} satisfies Partial<Record<keyof Figures, EntryType[]>>;
 
-export type HistoryKind = keyof typeof CONTRIBUTIONS | 'outstanding';
+export type HistoryKind = keyof typeof LISTED_TYPES;
 
 export interface HistoryRow {
   readonly entry: Entry;
@@ -45,25 +37,24 @@ export interface HistoryDay<Row = HistoryRow> {
   readonly rows: readonly Row[];
 }
 
-function* rowsByDay(
-  book: Book,
-  kind: HistoryKind,
-  filter: EntryFilter,
-): Generator<[Day, HistoryRow[]]> {
-  const passes = partyFilter(book, filter);
+function contributionTo(kind: HistoryKind, entry: Entry): number {
+  if (entry.type !== 'collection')
+    return kind === 'sold' && entry.type === 'return' ? -entry.value : amountOf(entry);
+  if (kind === 'fund') return entry.fundChange;
+  return entry.source === 'cash' ? entry.amount : 0;
+}
+
+function* rowsByDay(book: Book, kind: HistoryKind, scope: Scope): Generator<[Day, HistoryRow[]]> {
   if (kind === 'outstanding') {
-    const open = openDuesOn(book, filter.range.to).filter(({ due }) => passes(due));
-    const rows = open.map(({ due, remaining }) => ({ entry: due, amount: remaining }));
+    const rows = openDuesAtEnd(book, scope).map(({ due, remaining }) => ({
+      entry: due,
+      amount: remaining,
+    }));
     yield* [...groupBy(rows, ({ entry }) => entry.date)].sort(([a], [b]) => compareText(b, a));
     return;
   }
-  for (const { day, entries } of book.days(filter.range)) {
-    const rows: HistoryRow[] = [];
-    for (const entry of entries) {
-      const amount = CONTRIBUTIONS[kind](entry);
-      if (amount !== null && passes(entry)) rows.push({ entry, amount });
-    }
-    yield [day, rows];
+  for (const { day, entries } of book.days({ ...scope, types: LISTED_TYPES[kind] })) {
+    yield [day, entries.map((entry) => ({ entry, amount: contributionTo(kind, entry) }))];
   }
 }
 
@@ -71,45 +62,44 @@ function* rowsByDay(
 export function historyOf(
   book: Book,
   kind: HistoryKind,
-  filter: EntryFilter & { readonly text?: string },
+  { text = '', ...scope }: Scope & { readonly text?: string },
   rowLimit = Infinity,
 ) {
-  const { srId, teamId, text = '' } = filter;
   const matches = entryMatcher(book, text);
-  // The book keeps totals by market and day, so only a narrower filter must read every row.
-  const isNarrowed = Boolean(srId || teamId || text);
   const days: HistoryDay[] = [];
   let rowCount = 0;
-  let sum = 0;
+  let found = 0;
 
-  for (const [day, candidates] of rowsByDay(book, kind, filter)) {
-    const rows = candidates.filter(({ entry, amount }) => matches(entry, amount));
+  for (const [day, candidates] of rowsByDay(book, kind, scope)) {
+    const rows = candidates.filter(({ entry, amount }) => amount !== 0 && matches(entry, amount));
     if (rows.length === 0) continue;
     const total = sumOf(rows, ({ amount }) => amount);
-    sum += total;
     if (rowCount < rowLimit)
       days.push({ day, total, rows: rows.sort((a, b) => newestFirst(a.entry, b.entry)) });
+    found += total;
     rowCount += rows.length;
-    if (rowCount >= rowLimit && !isNarrowed) break;
+    // The book knows every total but that of a search, which alone must read every row.
+    if (rowCount >= rowLimit && !text) break;
   }
-  return { days, total: isNarrowed ? sum : figuresOf(book, filter)[kind] };
+  return { days, total: text ? found : figuresOf(book, scope)[kind] };
 }
 
-/** The newest entries that pass a test, reading no further back than it must. */
+/** The newest of the selected entries that pass a test, reading no further back than it must. */
 export function latestEntries(
   book: Book,
-  passes: (entry: Entry) => boolean,
+  selection: Selection,
   count: number,
+  passes: (entry: Entry) => boolean = () => true,
 ): Entry[] {
   const latest: Entry[] = [];
-  for (const { entries } of book.days(ALL_TIME)) {
-    if (latest.length >= count) break;
+  for (const { entries } of book.days(selection)) {
     latest.push(
       ...entries
         .filter(passes)
         .sort(newestFirst)
         .slice(0, count - latest.length),
     );
+    if (latest.length >= count) break;
   }
   return latest;
 }

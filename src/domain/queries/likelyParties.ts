@@ -1,6 +1,6 @@
 import type { Book } from '../book/Book';
-import { newestFirst } from '../book/entries';
 import type { PartyType } from '../records/schema';
+import { latestEntries } from './history';
 
 /** The only team, SR or shop that there is, or nothing if there is a choice to make. */
 export function soleIdOf(book: Book, type: PartyType): string {
@@ -10,6 +10,6 @@ export function soleIdOf(book: Book, type: PartyType): string {
 
 /** The SR of a shop's latest due, who most likely serves it still. */
 export function likelySrOf(book: Book, shopId: string): string {
-  const dues = book.entriesOf(shopId).filter((entry) => entry.type === 'due');
-  return dues.sort(newestFirst)[0]?.srId ?? soleIdOf(book, 'sr');
+  const [latest] = shopId ? latestEntries(book, { shopId, types: ['due'] }, 1) : [];
+  return latest?.type === 'due' ? latest.srId : soleIdOf(book, 'sr');
 }

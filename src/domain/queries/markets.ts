@@ -1,8 +1,9 @@
 import type { Book } from '../book/Book';
 import type { Market } from '../records/schema';
+import { unpaidOf } from './figures';
 
 export function hasOpenDues(book: Book, marketId: string): boolean {
-  return book.openDues().some(({ due }) => due.marketId === marketId);
+  return unpaidOf(book.totals({ marketId })) > 0;
 }
 
 /** A market with open dues counts as active, even if another phone archived it. */

@@ -2,7 +2,8 @@ import type { Book } from '../book/Book';
 import { type DueBalance, oldestFirst } from '../book/entries';
 import { groupBy } from '../lists';
 import type { Due, Party } from '../records/schema';
-import { ALL_TIME, type Day, daysBetween } from '../time/days';
+import { after, type Day, daysBetween } from '../time/days';
+import type { Scope } from './figures';
 
 /** The last day of each age band but the oldest. */
 const AGE_BAND_ENDS = [30, 60, 90];
@@ -51,34 +52,20 @@ export function outstandingBy(party: DueParty, dues: readonly OpenDue[], today: 
   return new Map(groups.map(([id, own]) => [id, outstandingOf(own, today)]));
 }
 
-/** The open dues of whichever of shop, SR and market are given, in no particular order. */
-export function openDuesOf(
-  book: Book,
-  { shopId, srId, marketId }: Partial<Record<DueParty, string | null>>,
-): DueBalance[] {
-  return book
-    .openDues()
-    .filter(
-      ({ due }) =>
-        (!shopId || due.shopId === shopId) &&
-        (!srId || due.srId === srId) &&
-        (!marketId || due.marketId === marketId),
-    );
-}
-
 export const oldestDueFirst = (a: OpenDue, b: OpenDue) => oldestFirst(a.due, b.due);
 
-/** The dues that were open as a day ended: those open now, with later payments taken back. */
-export function openDuesOn(book: Book, day: Day): OpenDue[] {
-  const remaining = new Map<Due, number>(book.openDues().map((open) => [open.due, open.remaining]));
-  for (const { entries } of book.days({ from: day, to: ALL_TIME.to })) {
-    for (const entry of entries) {
-      if (entry.type !== 'collection' || entry.date === day || entry.due.date > day) continue;
+/** The dues that were open as a range ended: those open now, with later payments taken back. */
+export function openDuesAtEnd(book: Book, scope: Scope): OpenDue[] {
+  const { to } = scope.range;
+  const remaining = new Map<Due, number>(
+    book.openDues(scope).map((open) => [open.due, open.remaining]),
+  );
+  for (const entry of book.entries({ ...scope, range: after(to), types: ['collection'] })) {
+    if (entry.type === 'collection')
       remaining.set(entry.due, (remaining.get(entry.due) ?? 0) + entry.appliedToDue);
-    }
   }
   return [...remaining].flatMap(([due, left]) =>
-    due.date <= day && left > 0 ? { due, remaining: left } : [],
+    due.date <= to && left > 0 ? { due, remaining: left } : [],
   );
 }
 
@@ -119,7 +106,7 @@ export function debtorsIn<T extends 'shop' | 'sr'>(
     .filter((party: Party) => !marketId || party.type !== 'shop' || party.marketId === marketId);
   return rankDebtors(
     parties,
-    outstandingBy(`${type}Id`, openDuesOf(book, { marketId }), today),
+    outstandingBy(`${type}Id`, book.openDues({ marketId }), today),
     order,
   );
 }

@@ -2,7 +2,7 @@ import type { Book } from '../book/Book';
 import { groupBy } from '../lists';
 import type { BookRecord } from '../records/schema';
 import { byEntryOrder } from '../records/stamps';
-import { ALL_TIME, type Day, shiftDay } from '../time/days';
+import { after, type Day } from '../time/days';
 import { hasOpenDues } from './markets';
 
 export type ReviewReason =
@@ -20,18 +20,13 @@ function* findings(book: Book, today: Day): Generator<[BookRecord, ReviewReason]
       yield [record, 'splitMoved'];
     if (record.srId !== srId || record.shopId !== shopId) yield [record, 'followedDue'];
   }
-  const parties = [book.parties('team'), book.parties('sr'), book.parties('shop')].flat();
-  for (const record of [...parties, ...book.revivedDues()]) {
-    if (record.deleted) yield [record, 'deletedButUsed'];
-  }
+  for (const record of book.revived()) yield [record, 'deletedButUsed'];
   for (const market of book.parties('market')) {
     if (market.archived && hasOpenDues(book, market.id)) yield [market, 'archivedButOpen'];
   }
-  for (const { entries } of book.days({ from: shiftDay(today, 1), to: ALL_TIME.to })) {
-    for (const entry of entries) {
-      const record = entry.type === 'collection' ? entry.record : entry;
-      if (record.date > today) yield [record, 'datedAhead'];
-    }
+  for (const entry of book.entries({ range: after(today) })) {
+    const record = entry.type === 'collection' ? entry.record : entry;
+    if (record.date > today) yield [record, 'datedAhead'];
   }
 }
 

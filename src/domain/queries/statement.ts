@@ -2,8 +2,8 @@ import type { Book } from '../book/Book';
 import { type Entry, oldestFirst } from '../book/entries';
 import { sumOf } from '../lists';
 import type { Shop, Sr } from '../records/schema';
-import { type DayRange, isWithin } from '../time/days';
-import { accountEntriesOf } from './partyEntries';
+import { ALL_TIME, type DayRange } from '../time/days';
+import { ownerOf } from './partyEntries';
 
 interface StatementLine {
   readonly entry: Entry;
@@ -25,11 +25,18 @@ function changeOf(entry: Entry): number {
 
 /** How what a shop or SR owes moved. Returns leave dues as they are, so they are not in it. */
 export function statementOf(book: Book, party: Shop | Sr, range: DayRange): Statement {
-  const entries = accountEntriesOf(book, party);
-  const opening = sumOf(entries, (entry) => (entry.date < range.from ? changeOf(entry) : 0));
+  const owner = ownerOf(party);
+  const since = book.entries({
+    ...owner,
+    range: { ...ALL_TIME, from: range.from },
+    types: ['due', 'collection'],
+  });
+  // Working back from what is owed now reads no entry from before the statement.
+  const opening =
+    sumOf(book.openDues(owner), ({ remaining }) => remaining) - sumOf(since, changeOf);
   let balance = opening;
-  const lines = entries
-    .filter((entry) => isWithin(entry.date, range) && entry.type !== 'return')
+  const lines = since
+    .filter(({ date }) => date <= range.to)
     .sort(oldestFirst)
     .map((entry) => ({ entry, change: changeOf(entry), balance: (balance += changeOf(entry)) }));
   return { opening, lines, closing: balance };

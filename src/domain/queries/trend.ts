@@ -1,8 +1,8 @@
 import type { Book } from '../book/Book';
-import { type Totals, totalsOf } from '../book/totals';
+import type { Totals } from '../book/totals';
 import type { Day, DayRange } from '../time/days';
 import { type Period, rangeOf, shiftPeriod } from '../time/periods';
-import { entriesIn, type EntryFilter } from './filter';
+import type { Scope } from './figures';
 
 export type TrendUnit = 'day' | 'month';
 
@@ -13,17 +13,13 @@ export interface TrendPoint {
 }
 
 /** A point for every day or month of a bounded range, quiet ones included, oldest first. */
-export function trendOf(book: Book, filter: EntryFilter, unit: TrendUnit): TrendPoint[] {
-  const { marketId, srId, teamId } = filter;
+export function trendOf(book: Book, filter: Scope, unit: TrendUnit): TrendPoint[] {
   const points: TrendPoint[] = [];
   for (let period: Period = { unit, day: filter.range.from }; ; period = shiftPeriod(period, 1)) {
     const whole = rangeOf(period);
     if (whole.from > filter.range.to) return points;
     const range = overlapOf(whole, filter.range);
-    const totals =
-      srId || teamId
-        ? totalsOf(entriesIn(book, { ...filter, range }), marketId)
-        : book.totals(marketId, range);
+    const totals = book.totals({ ...filter, range });
     points.push({ day: whole.from, totals });
   }
 }

@@ -9,8 +9,8 @@ export const cashFlowReport: Report = {
     const summary = cashSummaryOf(book, filter);
     const rows: ReportRow[] = [];
     let closing = summary.closing;
-    for (const { day } of book.days(filter.range)) {
-      const totals = book.totals(filter.marketId, { from: day, to: day });
+    for (const day of book.activeDays(filter.range)) {
+      const totals = book.totals({ ...filter, range: { from: day, to: day } });
       const {
         collected: cashIn,
         deposit: cashOut,
@@ -69,7 +69,7 @@ export const trendReport: Report = {
   breakdowns: ['day', 'month'],
   table(book, { filter, breakdown }) {
     const unit = breakdown === 'month' ? 'month' : 'day';
-    const days = Array.from(book.days(filter.range), ({ day }) => day);
+    const days = book.activeDays(filter.range);
     const [to, from] = [days[0], days.at(-1)];
     const points = from && to ? trendOf(book, { ...filter, range: { from, to } }, unit) : [];
     const all = points.map(({ day, totals }) => ({

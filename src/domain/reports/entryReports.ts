@@ -1,16 +1,18 @@
 import type { Book } from '../book/Book';
 import { type Entry, newestFirst } from '../book/entries';
-import { entriesIn, type EntryFilter } from '../queries/filter';
+import type { Selection } from '../book/selection';
 import { columnTotals, type Report, type ReportRow } from './report';
 
 /** A row for each entry that `cellsOf` has cells for, newest first. */
 function entryRows(
   book: Book,
-  filter: EntryFilter,
+  selection: Selection,
   cellsOf: (entry: Entry) => Omit<ReportRow, 'id'> | false,
 ): ReportRow[] {
   const rows: ReportRow[] = [];
-  for (const entry of entriesIn(book, filter).sort(newestFirst)) {
+  for (const entry of [...book.days(selection)].flatMap(({ entries }) =>
+    entries.sort(newestFirst),
+  )) {
     const cells = cellsOf(entry);
     if (!cells || entry.type === 'marketTransfer') continue;
     rows.push({
@@ -28,7 +30,7 @@ function entryRows(
 export const duesAndCollectionsReport: Report = {
   hasSrFilters: true,
   table(book, { filter }) {
-    const rows = entryRows(book, filter, (entry) => {
+    const rows = entryRows(book, { ...filter, types: ['due', 'collection'] }, (entry) => {
       if (entry.type === 'due')
         return { entryKind: 'due', assigned: entry.amount, note: entry.note };
       if (entry.type !== 'collection') return false;
@@ -64,7 +66,7 @@ export const duesAndCollectionsReport: Report = {
 export const depositsReport: Report = {
   hasSrFilters: false,
   table(book, { filter }) {
-    const rows = entryRows(book, filter, (entry) => {
+    const rows = entryRows(book, { ...filter, types: ['deposit'] }, (entry) => {
       if (entry.type !== 'deposit') return false;
       const { method, amount, reference, note } = entry;
       return { method, amount, reference, note, [method]: amount };
@@ -83,7 +85,7 @@ export const returnsReport: Report = {
   table(book, { filter }) {
     const rows = entryRows(
       book,
-      filter,
+      { ...filter, types: ['return'] },
       (entry) => entry.type === 'return' && { returned: entry.value, reason: entry.reason },
     );
     return {

@@ -1,11 +1,9 @@
 import type { Book } from '../book/Book';
-import type { Entry } from '../book/entries';
-import { totalsOf } from '../book/totals';
-import { groupBy, sumOf } from '../lists';
-import { unpaidOf } from '../queries/figures';
-import { entriesIn, type EntryFilter, partyFilter } from '../queries/filter';
-import { openDuesOn, outstandingBy, rankDebtors } from '../queries/outstanding';
+import { noTotals } from '../book/totals';
+import { type Scope, unpaidOf } from '../queries/figures';
+import { openDuesAtEnd, outstandingBy, rankDebtors } from '../queries/outstanding';
 import type { Shop, Sr } from '../records/schema';
+import { after } from '../time/days';
 import { columnTotals, type Report } from './report';
 
 type PartyKind = 'shop' | 'sr';
@@ -21,11 +19,9 @@ function partyCells(book: Book, party: Shop | Sr) {
   };
 }
 
-function entriesByParty(book: Book, filter: EntryFilter, kind: PartyKind) {
-  const groups = groupBy(entriesIn(book, filter), (entry) =>
-    'shopId' in entry ? entry[`${kind}Id`] : '',
-  );
-  return ({ id }: Shop | Sr): Entry[] => groups.get(id) ?? [];
+function totalsByParty(book: Book, filter: Scope, kind: PartyKind) {
+  const totals = book.totalsBy(kind, filter);
+  return ({ id }: Shop | Sr) => totals.get(id) ?? noTotals();
 }
 
 /** What each shop or SR owed before the dates, what moved within them, and what was left. */
@@ -33,14 +29,13 @@ export const balancesReport = (kind: PartyKind): Report => ({
   hasSrFilters: true,
   table(book, { filter, today }) {
     const { to } = filter.range;
-    const passes = partyFilter(book, filter);
-    const open = openDuesOn(book, to).filter(({ due }) => passes(due));
+    const open = openDuesAtEnd(book, filter);
     const outstanding = outstandingBy(`${kind}Id`, open, to < today ? to : today);
-    const entriesOf = entriesByParty(book, filter, kind);
+    const totalsOf = totalsByParty(book, filter, kind);
 
     const rows = rankDebtors(book.parties(kind), outstanding, 'amount').flatMap(
       ({ party, amount, dueCount, oldestDays }) => {
-        const totals = totalsOf(entriesOf(party), null);
+        const totals = totalsOf(party);
         if (amount === 0 && totals.assigned === 0 && totals.applied === 0) return [];
         return {
           ...partyCells(book, party),
@@ -82,10 +77,10 @@ export const rankingReport = (column: keyof typeof RANKED): Report => ({
   table(book, { filter, breakdown }) {
     const kind = breakdown === 'sr' ? 'sr' : 'shop';
     const { total, count } = RANKED[column];
-    const entriesOf = entriesByParty(book, filter, kind);
+    const totalsOf = totalsByParty(book, filter, kind);
     const ranked = book
       .parties(kind)
-      .map((party) => ({ party, totals: totalsOf(entriesOf(party), null) }))
+      .map((party) => ({ party, totals: totalsOf(party) }))
       .filter(({ totals }) => totals[count] > 0)
       .sort((a, b) => b.totals[total] - a.totals[total]);
 
@@ -108,14 +103,11 @@ export const fundReport: Report = {
   hasSrFilters: true,
   table(book, { filter }) {
     const { marketId, range, srId, teamId } = filter;
-    const entriesOf = entriesByParty(book, filter, 'sr');
+    const totalsOf = totalsByParty(book, filter, 'sr');
+    const laterTotalsOf = totalsByParty(book, { range: after(range.to) }, 'sr');
     const rows = book.parties('sr').flatMap((sr) => {
-      const payments = entriesOf(sr).filter((entry) => entry.type === 'collection');
-      const fundAdded = sumOf(payments, ({ toFund }) => toFund);
-      const fundChange = totalsOf(payments, null).fund;
-      const fundHeld = sumOf(book.paymentsOf(sr.id), (payment) =>
-        payment.date <= range.to ? payment.fundChange : 0,
-      );
+      const { fundAdded, fund: fundChange } = totalsOf(sr);
+      const fundHeld = book.fundOf(sr.id) - laterTotalsOf(sr).fund;
       // A fund belongs to no market, so under one market only its movements earn an SR a row.
       const isAskedFor =
         !marketId && (!srId || sr.id === srId) && (!teamId || sr.teamId === teamId);

@@ -1,6 +1,6 @@
 import type { Book } from '../book/Book';
 import { sumOf } from '../lists';
-import type { EntryFilter } from '../queries/filter';
+import type { Scope } from '../queries/figures';
 import type { DepositMethod } from '../records/schema';
 import type { Day } from '../time/days';
 
@@ -61,7 +61,7 @@ export type ReportRow = Readonly<Partial<Record<Column, Cell>>> & {
 type Breakdown = 'shop' | 'sr' | 'day' | 'month';
 
 interface ReportRequest {
-  readonly filter: EntryFilter;
+  readonly filter: Scope;
   readonly today: Day;
   readonly breakdown?: Breakdown;
 }

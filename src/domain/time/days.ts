@@ -38,6 +38,10 @@ export function upTo(day: Day): DayRange {
   return { from: ALL_TIME.from, to: day };
 }
 
+export function after(day: Day): DayRange {
+  return { from: day < ALL_TIME.to ? shiftDay(day, 1) : day, to: ALL_TIME.to };
+}
+
 export function isWithin(day: Day, { from, to }: DayRange): boolean {
   return day >= from && day <= to;
 }

@@ -41,7 +41,7 @@ export function DepositFormScreen({ route }: ScreenProps<'DepositForm'>) {
   });
   const { control } = form;
   const [method, marketId, date] = useWatch({ control, name: ['method', 'marketId', 'date'] });
-  const inHand = id ? 0 : cashInHand(book, marketId, date);
+  const inHand = id || !marketId ? 0 : cashInHand(book, marketId, date);
 
   return (
     <FormScreen form={form}>

@@ -10,7 +10,7 @@ import { editCollection, recordCollection } from '../../domain/commands/collecti
 import { amountOrZero } from '../../domain/money/parseAmount';
 import { dueBefore, planCollection } from '../../domain/queries/collectionPlan';
 import { soleIdOf } from '../../domain/queries/likelyParties';
-import { oldestDueFirst, openDuesOf } from '../../domain/queries/outstanding';
+import { oldestDueFirst } from '../../domain/queries/outstanding';
 import { typedFields } from '../../domain/records/validation';
 import { useRecordForm } from '../../hooks/useRecordForm';
 import { useWords } from '../../hooks/useWords';
@@ -30,7 +30,7 @@ const schema = z.object({
 
 /** At a shop, its oldest due; otherwise a due only if there is no other to choose. */
 function likelyDue(book: Book, of: { shopId?: string; srId?: string }) {
-  const dues = openDuesOf(book, of);
+  const dues = book.openDues(of);
   return of.shopId || dues.length === 1 ? dues.sort(oldestDueFirst)[0]?.due : undefined;
 }
 
@@ -61,7 +61,7 @@ export function CollectionFormScreen({ route }: ScreenProps<'CollectionForm'>) {
   });
   const open = id ? givenDue : book.balanceOf(dueId);
   const amount = amountOrZero(typed);
-  const isAtShop = known.shopId && openDuesOf(book, known).length > 0;
+  const isAtShop = known.shopId && book.openDues(known).length > 0;
 
   function pickDue(pickedId: string) {
     form.fill('dueId', pickedId);

@@ -1,7 +1,7 @@
 import type { FieldValues } from 'react-hook-form';
 import { ChoiceBox, FieldFrame, type FieldProps, useField } from '../../components/fields/Field';
 import { Picker } from '../../components/Picker';
-import { oldestDueFirst, type OpenDue, openDuesOf } from '../../domain/queries/outstanding';
+import { oldestDueFirst, type OpenDue } from '../../domain/queries/outstanding';
 import { entryMatcher } from '../../domain/queries/search';
 import { useWords } from '../../hooks/useWords';
 import { useBook } from '../../hooks/useWorkspace';
@@ -39,7 +39,8 @@ export function DueField<Typed extends FieldValues, Values>({
 
   function optionsFor(search: string) {
     const matches = entryMatcher(book, search);
-    return openDuesOf(book, of)
+    return book
+      .openDues(of)
       .filter(({ due, remaining }) => matches(due, remaining))
       .sort(oldestDueFirst)
       .map(optionOf);

@@ -52,7 +52,7 @@ export function DueFormScreen({ route, navigation }: ScreenProps<'DueForm'>) {
       <ShopAndSrFields
         control={control}
         isSrKnown={Boolean(id ?? knownSrId)}
-        fixedBecause={id && book.balanceOf(id)?.payments.length ? t('due.fixed') : undefined}
+        fixedBecause={id && book.paymentsOn(id).length > 0 ? t('due.fixed') : undefined}
         onBothPicked={() => !typed && form.focus('amount')}
       />
       <AmountField

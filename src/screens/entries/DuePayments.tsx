@@ -3,10 +3,9 @@ import { Button } from '../../components/Button';
 import { RowCard } from '../../components/Card';
 import { Inline } from '../../components/layout';
 import { EntryRow } from '../../components/lists/EntryRow';
-import { kindOf } from '../../components/lists/entryWords';
 import { SectionHeading } from '../../components/lists/SectionHeading';
 import { Text } from '../../components/Text';
-import { type DueBalance, oldestFirst } from '../../domain/book/entries';
+import { type DueBalance, oldestFirst, kindOf } from '../../domain/book/entries';
 import { applyCredit } from '../../domain/commands/dues';
 import { creditFor } from '../../domain/queries/collectionPlan';
 import { useAction } from '../../hooks/useCommands';
@@ -14,7 +13,8 @@ import { useWords } from '../../hooks/useWords';
 import { useBook } from '../../hooks/useWorkspace';
 import { dotted } from '../../i18n/formats';
 
-export function DuePayments({ balance: { payments } }: { balance: DueBalance }) {
+export function DuePayments({ dueId }: { dueId: string }) {
+  const payments = useBook().paymentsOn(dueId).sort(oldestFirst);
   const navigation = useNavigation();
   const { t, money, shortDay } = useWords();
   return (
@@ -24,7 +24,7 @@ export function DuePayments({ balance: { payments } }: { balance: DueBalance }) 
         <Text color="quiet">{t('due.noPayments')}</Text>
       ) : (
         <RowCard>
-          {[...payments].sort(oldestFirst).map((payment) => (
+          {payments.map((payment) => (
             <EntryRow
               key={payment.id}
               entry={payment}

@@ -1,14 +1,14 @@
 import { Button, Pill } from '../../components/Button';
 import { HeroCard, HeroFigure, RowCard } from '../../components/Card';
 import { Inline } from '../../components/layout';
-import { dueStatusOf, kindOf } from '../../components/lists/entryWords';
+import { dueStatusOf } from '../../components/lists/entryWords';
 import { type Fact, FactRow } from '../../components/lists/FactRow';
 import { StatusTag } from '../../components/lists/Row';
 import { SectionHeading } from '../../components/lists/SectionHeading';
 import { GoneScreen, Screen, ScrollBody } from '../../components/Screen';
 import { useSyncMark } from '../../components/sync/useSyncMark';
 import { Text } from '../../components/Text';
-import { amountOf } from '../../domain/book/entries';
+import { amountOf, kindOf } from '../../domain/book/entries';
 import { useDelete } from '../../hooks/useCommands';
 import { useShareText } from '../../hooks/useShareText';
 import { useWords } from '../../hooks/useWords';
@@ -110,7 +110,7 @@ export function EntryScreen({
             {renderFacts(countFacts(entry.denominations, words))}
           </>
         )}
-        {balance && <DuePayments balance={balance} />}
+        {balance && <DuePayments dueId={id} />}
       </ScrollBody>
     </Screen>
   );

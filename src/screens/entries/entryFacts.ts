@@ -2,7 +2,7 @@ import type { Fact } from '../../components/lists/FactRow';
 import type { Book } from '../../domain/book/Book';
 import type { Entry, Payment } from '../../domain/book/entries';
 import { OTHER_ROW, rowAmount } from '../../domain/money/cashCount';
-import { openDuesOf, outstandingOf } from '../../domain/queries/outstanding';
+import { outstandingOf } from '../../domain/queries/outstanding';
 import type { CashCount } from '../../domain/records/fields';
 import type { Day } from '../../domain/time/days';
 import type { Words } from '../../hooks/useWords';
@@ -81,7 +81,7 @@ export function receiptText(
   { t, money, fullDay }: Words,
 ): string {
   const { shopId, srId, due, record, amount, appliedToDue, toFund } = payment;
-  const owed = outstandingOf(openDuesOf(book, { shopId }), today).amount;
+  const owed = outstandingOf(book.openDues({ shopId }), today).amount;
   const lines = [
     book.nameOf(shopId),
     dotted(t('receipt.title'), fullDay(record.date)),

@@ -17,7 +17,7 @@ export function NextStep() {
   const navigation = useNavigation();
   const { t } = useWords();
   const book = useBook();
-  if (book.totals(null, ALL_TIME).dueCount > 0) return null;
+  if (book.totals({ range: ALL_TIME }).dueCount > 0) return null;
 
   const index = STEPS.findIndex(({ type }) => type === 'due' || book.parties(type).length === 0);
   const { type, icon } = STEPS[index] ?? STEPS[0];

@@ -2,7 +2,6 @@ import { Card, RowCard } from '../../components/Card';
 import { TrendChart } from '../../components/charts/TrendChart';
 import { EntryRow } from '../../components/lists/EntryRow';
 import { SectionHeading } from '../../components/lists/SectionHeading';
-import { isInMarket } from '../../domain/book/entries';
 import { latestEntries } from '../../domain/queries/history';
 import { recentTrendOf } from '../../domain/queries/trend';
 import type { Period } from '../../domain/time/periods';
@@ -15,7 +14,7 @@ export function RecentActivity({ marketId, period }: { marketId: string | null; 
   const { t, shortDay } = useWords();
   const book = useBook();
   const today = useToday();
-  const latest = latestEntries(book, (entry) => isInMarket(entry, marketId), LATEST_COUNT);
+  const latest = latestEntries(book, { marketId }, LATEST_COUNT);
   if (latest.length === 0) return null;
 
   const { unit, points } = recentTrendOf(book, marketId, period, today);

@@ -10,7 +10,7 @@ import { GroupedList } from '../../components/lists/GroupedList';
 import { Screen } from '../../components/Screen';
 import { Segmented } from '../../components/Segmented';
 import { Text } from '../../components/Text';
-import { ageingOf, openDuesOf, outstandingOf } from '../../domain/queries/outstanding';
+import { ageingOf, outstandingOf } from '../../domain/queries/outstanding';
 import {
   ownerOf,
   PARTY_LISTS,
@@ -44,7 +44,7 @@ export function PartyAccount({ party, about, tools }: PartyAccountProps) {
 
   const { type, id } = party;
   const owner = ownerOf(party);
-  const dues = openDuesOf(book, owner);
+  const dues = book.openDues(owner);
   const entries = useMemo(
     () => partyListOf(book, party, list, rowLimit),
     [book, party, list, rowLimit],

@@ -1,7 +1,7 @@
 import { EntryRow } from '../../components/lists/EntryRow';
-import { counterpartOf, dueStatusOf, kindOf, remarkOf } from '../../components/lists/entryWords';
+import { counterpartOf, dueStatusOf, remarkOf } from '../../components/lists/entryWords';
 import type { RowProps } from '../../components/lists/Row';
-import type { Entry } from '../../domain/book/entries';
+import { type Entry, kindOf } from '../../domain/book/entries';
 import type { PartyList } from '../../domain/queries/partyEntries';
 import { useWords } from '../../hooks/useWords';
 import { useBook } from '../../hooks/useWorkspace';

@@ -1,4 +1,5 @@
-import { counterpartOf, kindOf, remarkOf } from '../../components/lists/entryWords';
+import { counterpartOf, remarkOf } from '../../components/lists/entryWords';
+import { kindOf } from '../../domain/book/entries';
 import type { Book } from '../../domain/book/Book';
 import type { Statement } from '../../domain/queries/statement';
 import type { Shop, Sr } from '../../domain/records/schema';

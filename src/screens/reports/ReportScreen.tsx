@@ -8,7 +8,7 @@ import { FilterBar } from '../../components/filters/FilterBar';
 import { Inline, Stack } from '../../components/layout';
 import { Screen } from '../../components/Screen';
 import { Text } from '../../components/Text';
-import type { EntryFilter } from '../../domain/queries/filter';
+import type { Scope } from '../../domain/queries/figures';
 import { REPORTS } from '../../domain/reports/catalogue';
 import type { ReportTable } from '../../domain/reports/report';
 import { useFilter } from '../../hooks/useFilter';
@@ -113,7 +113,7 @@ function ReportHeading({
   totals: [main, ...others],
 }: {
   title: string;
-  filter: EntryFilter;
+  filter: Scope;
   totals: ReportTable['totals'];
 }) {
   const { t, money, range } = useWords();

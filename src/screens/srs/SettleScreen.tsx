@@ -14,7 +14,7 @@ import { Text } from '../../components/Text';
 import { settleWithSr } from '../../domain/commands/collections';
 import { groupBy, sumOf } from '../../domain/lists';
 import { amountOrZero } from '../../domain/money/parseAmount';
-import { oldestDueFirst, openDuesOf } from '../../domain/queries/outstanding';
+import { oldestDueFirst } from '../../domain/queries/outstanding';
 import { typedFields } from '../../domain/records/validation';
 import { useCommandForm } from '../../hooks/useCommandForm';
 import { useWords } from '../../hooks/useWords';
@@ -44,7 +44,10 @@ export function SettleScreen({
 
   // A ticked due stays in view even if another phone pays it meanwhile.
   const ticked = Object.keys(amounts).flatMap((dueId) => book.balanceOf(dueId) ?? []);
-  const dues = [...new Set([...openDuesOf(book, { srId }), ...ticked])].sort(oldestDueFirst);
+  const dues = [
+    ...book.openDues({ srId }),
+    ...ticked.filter(({ remaining }) => remaining === 0),
+  ].sort(oldestDueFirst);
   const total = money(sumOf(Object.values(amounts), amountOrZero));
   const isAllTicked = ticked.length === dues.length;
 

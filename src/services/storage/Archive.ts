@@ -1,20 +1,22 @@
 import { countBefore, groupBy } from '../../domain/lists';
+import { recordsIn, type RecordTable } from '../../domain/records/RecordTable';
 import type { BookRecord } from '../../domain/records/schema';
 import { byEntryOrder } from '../../domain/records/stamps';
 import type { Bookmark } from '../sync/bookmark';
-import type { Change } from './types';
+import type { SyncNotes } from './types';
+import type { Value } from './valueFormat';
 import { numbersOf, type ValueName, type Vault } from './Vault';
 
 /** Android cannot read back a value over about 2 MB, and a small page is quick to rewrite. */
 export const MAX_PAGE_BYTES = 256 * 1024;
-const PAGE_RECORDS = 1000;
+const PAGE_RECORDS = 1400;
 /** A page may grow this far before it is cut, so that a late record makes no page of its own. */
-const MAX_PAGE_RECORDS = 1500;
+const MAX_PAGE_RECORDS = 1600;
 
 /** A run of records in entry order. Only their ids and order matter here, and those never change. */
 export interface Page {
   readonly name: ValueName;
-  readonly records: readonly BookRecord[];
+  readonly tables: readonly RecordTable[];
 }
 
 export interface SetAside {
@@ -34,7 +36,7 @@ interface Compaction {
   readonly bookmark: Bookmark;
   readonly touched: readonly BookRecord[];
   /** These records as they now stand, with their marks. */
-  current(records: readonly BookRecord[]): Change;
+  current(records: readonly BookRecord[]): Value<SyncNotes>;
 }
 
 /** The compacted part of a book. No value is ever overwritten, so a kill at any point is safe. */
@@ -51,7 +53,7 @@ export class Archive {
     const touchedByPage = groupBy(touched, (record) => this.pageIndexOf(record));
     const runs = this.pages.map((page) => [page]);
     for (const [index, additions] of touchedByPage) {
-      const all = [...(this.pages[index]?.records ?? []), ...additions];
+      const all = [...recordsIn(this.pages[index]?.tables ?? []), ...additions];
       const distinct = [...new Map(all.map((record) => [record.id, record])).values()];
       runs[index] = await this.writePages(distinct.sort(byEntryOrder), current);
     }
@@ -62,13 +64,18 @@ export class Archive {
       pages: pages.map(({ name }) => name),
       bookmark,
     };
-    await this.vault.write(`checkpoint/${journalEnd}`, checkpoint);
+    await this.vault.write(`checkpoint/${journalEnd}`, { ...checkpoint, tables: [] });
     this.pages = pages;
     await this.removeSuperseded(checkpoint, journalEnd);
   }
 
   private pageIndexOf(record: BookRecord): number {
-    const startsByThen = ({ records: [first] }: Page) => !first || byEntryOrder(first, record) <= 0;
+    const startsByThen = ({ tables }: Page) =>
+      tables.some(
+        (table) =>
+          (table.outline.firstStamp - record.entryStamp ||
+            byEntryOrder(table.recordAt(0), record)) <= 0,
+      );
     return Math.max(0, countBefore(this.pages, startsByThen) - 1);
   }
 
@@ -77,18 +84,17 @@ export class Archive {
     for (let start = 0; start < records.length;) {
       const name: ValueName = `page/${++this.lastPageNumber}`;
       const left = records.length - start;
-      let run = records.slice(start, start + (left > MAX_PAGE_RECORDS ? PAGE_RECORDS : left));
-      while (
-        !(await this.vault.writeChange(
-          name,
-          current(run),
-          run.length > 1 ? MAX_PAGE_BYTES : Infinity,
-        ))
+      for (
+        let count = left > MAX_PAGE_RECORDS ? PAGE_RECORDS : left;
+        ;
+        count = Math.ceil(count / 2)
       ) {
-        run = run.slice(0, Math.ceil(run.length / 2));
+        const page = current(records.slice(start, start + count));
+        if (!(await this.vault.write(name, page, count > 1 ? MAX_PAGE_BYTES : Infinity))) continue;
+        pages.push({ name, tables: page.tables });
+        start += count;
+        break;
       }
-      pages.push({ name, records: run });
-      start += run.length;
     }
     return pages;
   }

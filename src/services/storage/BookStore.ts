@@ -1,4 +1,6 @@
 import { Book } from '../../domain/book/Book';
+import { sumOf } from '../../domain/lists';
+import { recordsIn, tablesOf } from '../../domain/records/RecordTable';
 import type { BookRecord } from '../../domain/records/schema';
 import { mergeRecords } from '../../domain/records/stamps';
 import type { Bookmark } from '../sync/bookmark';
@@ -12,7 +14,9 @@ import {
   type PendingMark,
   type StorageDamage,
   type StorageServices,
+  type SyncNotes,
 } from './types';
+import type { Value } from './valueFormat';
 import { Vault } from './Vault';
 
 /** Each journal value costs a read and a decryption at launch. */
@@ -34,7 +38,7 @@ export class BookStore {
   private readonly listeners = new Set<(change: Change) => void>();
   private readonly inTurn = takeTurns();
   /** What the journal holds beyond the last checkpoint. */
-  private readonly journal: Change[];
+  private readonly journal: Value<SyncNotes>[];
   private journalEnd: number;
   private compaction: Promise<void> | null = null;
   private isClosed = false;
@@ -73,7 +77,7 @@ export class BookStore {
   /** Those of `records` that tell the book something new, each merged with the book's own. */
   newsIn(records: readonly BookRecord[]): BookRecord[] {
     return records.flatMap((theirs) => {
-      const ours = this.book.stored(theirs.id);
+      const ours = this.book.stored(theirs.id, theirs);
       const merged = ours?.type === theirs.type ? mergeRecords(ours, theirs) : (ours ?? theirs);
       return merged === ours ? [] : merged;
     });
@@ -120,21 +124,23 @@ export class BookStore {
   private async append(change: Change): Promise<void> {
     if (this.isClosed) throw new Error('This book is closed');
     const name = `journal/${this.journalEnd + 1}` as const;
+    const { records, ...notes } = change;
+    const value = { ...notes, tables: tablesOf(records) };
     try {
-      await this.vault.writeChange(name, change);
+      await this.vault.write(name, value);
     } catch (error) {
       // A write can fail and still land. If this removal fails too, the next write replaces it.
       await this.vault.remove([name]).catch(() => undefined);
       throw error;
     }
     this.journalEnd += 1;
-    this.journal.push(change);
-    this.remember(change);
+    this.journal.push(value);
+    this.remember(value);
     this.listeners.forEach((listener) => listener(change));
   }
 
-  private remember({ records, marks, bookmark }: Change): void {
-    this.book.apply(records);
+  private remember({ tables, marks, bookmark }: Value<SyncNotes>): void {
+    this.book.load(tables);
     if (bookmark) this.bookmark = bookmark;
     for (const [id, state] of Object.entries(marks)) {
       const type = this.book.stored(id)?.type;
@@ -147,7 +153,10 @@ export class BookStore {
   private compactIfDue(): void {
     // A long pull would rewrite the same pages again and again, so compaction waits for its end.
     if (this.compaction || this.bookmark.pullUnfinished) return;
-    const recordCount = this.journal.reduce((count, { records }) => count + records.length, 0);
+    const recordCount = sumOf(
+      this.journal.flatMap(({ tables }) => tables),
+      ({ outline }) => outline.size,
+    );
     if (this.journal.length < MAX_JOURNAL_VALUES && recordCount < MAX_JOURNAL_RECORDS) return;
     // If it fails, the journal still holds everything and the next write tries again.
     this.compaction = new Promise((start) => setTimeout(start))
@@ -158,8 +167,8 @@ export class BookStore {
 
   private async compact(): Promise<void> {
     const valueCount = this.journal.length;
-    const ids = this.journal.flatMap(({ records, marks }) => [
-      ...records.map(({ id }) => id),
+    const ids = this.journal.flatMap(({ tables, marks }) => [
+      ...recordsIn(tables).map(({ id }) => id),
       ...Object.keys(marks),
     ]);
     await this.archive.compact({
@@ -171,18 +180,22 @@ export class BookStore {
     this.journal.splice(0, valueCount);
   }
 
-  private currentStateOf(records: readonly BookRecord[]): Change {
+  private currentStateOf(records: readonly BookRecord[]): Value<SyncNotes> {
     const marks: Record<string, MarkState> = {};
     for (const { id } of records) {
       const failure = this.marks.get(id)?.failure;
       if (failure !== undefined) marks[id] = failure === null ? 'pending' : { failure };
     }
-    return { records: records.map((record) => this.book.stored(record.id) ?? record), marks };
+    return {
+      tables: tablesOf(records.map((record) => this.book.stored(record.id, record) ?? record)),
+      marks,
+    };
   }
 
   /** Takes in what was recovered, then writes a checkpoint that says what is set aside. */
-  private async repair(recovered: readonly Change[]): Promise<void> {
-    for (const { records } of recovered) await this.append(allPending(this.newsIn(records)));
+  private async repair(recovered: readonly Value<SyncNotes>[]): Promise<void> {
+    for (const { tables } of recovered)
+      await this.append(allPending(this.newsIn(recordsIn(tables))));
     await this.append({ records: [], marks: {}, bookmark: this.bookmark });
     await this.compact();
   }

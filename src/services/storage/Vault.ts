@@ -1,8 +1,5 @@
-import { type PackedRecords, packRecords, unpackRecords } from './tables';
-import { type Change, type Cipher, type Disk, OpenError, type StorageServices } from './types';
-
-/** Raise it with any change to what a value holds, and keep reading the earlier ones. */
-const FORMAT_VERSION = 1;
+import { type Cipher, type Disk, OpenError, type StorageServices } from './types';
+import { decodeValue, encodeValue, type Value } from './valueFormat';
 
 export type ValueKind = 'journal' | 'page' | 'checkpoint';
 export type ValueName = `${ValueKind}/${number}`;
@@ -59,39 +56,26 @@ export class Vault {
   }
 
   /** Null if the value is missing, or cannot be read or decrypted. */
-  async read<Content>(name: ValueName): Promise<Content | null> {
+  async read<Notes>(name: ValueName): Promise<Value<Notes> | null> {
     const key = this.prefix + name;
-    const text = await this.disk
+    const bytes = await this.disk
       .getItem(key)
       .then((sealed) => (sealed === null ? null : this.cipher.open(sealed, key)))
       .catch(() => null);
-    if (text === null) return null;
-    const content = JSON.parse(text) as Content & { format: number };
-    if (content.format > FORMAT_VERSION) throw new OpenError('newerFormat');
-    return content;
-  }
-
-  async readChange(name: ValueName): Promise<Change | null> {
-    const packed = await this.read<PackedRecords & Omit<Change, 'records'>>(name);
-    return (
-      packed && { records: unpackRecords(packed), marks: packed.marks, bookmark: packed.bookmark }
-    );
+    return bytes && decodeValue<Notes>(bytes);
   }
 
   /** Resolves to false, having written nothing, if the sealed value is over `maxBytes`. */
-  async write(name: ValueName, content: object, maxBytes = Infinity): Promise<boolean> {
+  async write<Notes extends object>(
+    name: ValueName,
+    value: Value<Notes>,
+    maxBytes = Infinity,
+  ): Promise<boolean> {
     const key = this.prefix + name;
-    const sealed = await this.cipher.seal(
-      JSON.stringify({ format: FORMAT_VERSION, ...content }),
-      key,
-    );
+    const sealed = await this.cipher.seal(encodeValue(value), key);
     if (sealed.length > maxBytes) return false;
     await this.disk.setItem(key, sealed);
     return true;
-  }
-
-  writeChange(name: ValueName, { records, ...rest }: Change, maxBytes?: number): Promise<boolean> {
-    return this.write(name, { ...packRecords(records), ...rest }, maxBytes);
   }
 
   async remove(names: readonly ValueName[]): Promise<void> {

@@ -1,6 +1,9 @@
-import { toByteArray } from 'base64-js';
 import { aesDecryptAsync, aesEncryptAsync, AESEncryptionKey, AESSealedData } from 'expo-crypto';
 import type { Cryptography } from './types';
+
+/** The IV's 12 bytes make whole base64 characters, so the text can be cut after them. */
+const IV_BASE64_LENGTH = 16;
+const TAG_BYTES = 16;
 
 const bytesOf = (text: string) => new TextEncoder().encode(text);
 
@@ -10,17 +13,20 @@ export const aesCryptography: Cryptography = {
   async cipherFor(encodedKey) {
     const key = await AESEncryptionKey.import(encodedKey, 'base64');
     return {
-      async seal(text, storageKey) {
-        const sealed = await aesEncryptAsync(bytesOf(text), key, {
+      async seal(plain, storageKey) {
+        const sealed = await aesEncryptAsync(plain, key, {
           additionalData: bytesOf(storageKey),
         });
         return sealed.combined('base64');
       },
       async open(sealed, storageKey) {
-        // Android's `fromCombined` throws on base64, whatever its types say.
-        const data = AESSealedData.fromCombined(toByteArray(sealed));
-        const bytes = await aesDecryptAsync(data, key, { additionalData: bytesOf(storageKey) });
-        return new TextDecoder().decode(bytes);
+        // Android's `fromCombined` throws on base64, while `fromParts` decodes it natively.
+        const data = AESSealedData.fromParts(
+          sealed.slice(0, IV_BASE64_LENGTH),
+          sealed.slice(IV_BASE64_LENGTH),
+          TAG_BYTES,
+        );
+        return aesDecryptAsync(data, key, { additionalData: bytesOf(storageKey) });
       },
     };
   },

@@ -1,6 +1,7 @@
 import { type Bookmark, NOTHING_READ } from '../sync/bookmark';
 import { Archive, type Checkpoint, type Page } from './Archive';
-import type { Change, StorageDamage } from './types';
+import type { StorageDamage, SyncNotes } from './types';
+import type { Value } from './valueFormat';
 import { numbersOf, type ValueName, type Vault } from './Vault';
 
 /** Enough to keep the disk and the cipher busy, without holding the whole book as text. */
@@ -10,11 +11,11 @@ export type ProgressListener = (fractionRead: number) => void;
 
 export interface StoredBook {
   /** What the archive's pages hold. */
-  readonly archived: readonly Change[];
+  readonly archived: readonly Value<SyncNotes>[];
   /** What is not in a page yet, oldest first. */
-  readonly recent: readonly Change[];
+  readonly recent: readonly Value<SyncNotes>[];
   /** Values once set aside that can be read again. They may be older than the rest. */
-  readonly recovered: readonly Change[];
+  readonly recovered: readonly Value<SyncNotes>[];
   readonly bookmark: Bookmark;
   readonly journalEnd: number;
   readonly archive: Archive;
@@ -74,7 +75,7 @@ export async function readStoredBook(
   const archivedNames = checkpoint ? pageNames.filter((name) => changes.has(name)) : [];
   const pages = archivedNames.map((name): Page => ({
     name,
-    records: changes.get(name)?.records ?? [],
+    tables: changes.get(name)?.tables ?? [],
   }));
   const recent = changesOf(checkpoint ? journalNames : [...pageNames, ...journalNames]);
   const unreadable = [...setAside.filter(isUnread), ...lost].filter(
@@ -95,12 +96,12 @@ export async function readStoredBook(
 }
 
 async function readChanges(vault: Vault, names: ValueName[], onProgress?: ProgressListener) {
-  const changes = new Map<ValueName, Change>();
+  const changes = new Map<ValueName, Value<SyncNotes>>();
   for (let start = 0; start < names.length; start += VALUES_PER_READ) {
     onProgress?.(start / names.length);
     await Promise.all(
       names.slice(start, start + VALUES_PER_READ).map(async (name) => {
-        const change = await vault.readChange(name);
+        const change = await vault.read<SyncNotes>(name);
         if (change) changes.set(name, change);
       }),
     );

@@ -16,11 +16,11 @@ export interface KeyStore {
   remove(name: string): Promise<void>;
 }
 
-/** AES-256-GCM under one key. Sealed text is base64 of IV, ciphertext and tag. */
+/** AES-256-GCM under one key. What is sealed is base64 of IV, ciphertext and tag. */
 export interface Cipher {
-  seal(text: string, storageKey: string): Promise<string>;
+  seal(plain: Uint8Array, storageKey: string): Promise<string>;
   /** Rejects if the value was altered, or sealed under another key or storage key. */
-  open(sealed: string, storageKey: string): Promise<string>;
+  open(sealed: string, storageKey: string): Promise<Uint8Array>;
 }
 
 export interface Cryptography {
@@ -53,11 +53,14 @@ export interface StorageDamage {
 
 export type MarkState = 'pending' | 'synced' | { readonly failure: string };
 
-/** What one stored value says: these records, their sync marks by id, and maybe the bookmark. */
-export interface Change {
-  readonly records: readonly BookRecord[];
+/** What a stored value says beside its records: their sync marks by id, and maybe the bookmark. */
+export interface SyncNotes {
   readonly marks: Readonly<Record<string, MarkState>>;
   readonly bookmark?: Bookmark;
+}
+
+export interface Change extends SyncNotes {
+  readonly records: readonly BookRecord[];
 }
 
 export type OpenFailure = 'keyStore' | 'disk' | 'newerFormat';
