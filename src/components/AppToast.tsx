@@ -19,7 +19,7 @@ export function showToast(message: string, tone: ToastTone = 'good'): void {
 }
 
 function ToastBody({ message = '', tone }: { message?: string; tone: ToastTone }) {
-  const backgroundColor = useColors()[tone === 'bad' ? 'bad' : 'main'];
+  const backgroundColor = useColors()[tone];
   return (
     <Inline role="status" style={[styles.body, { backgroundColor }]}>
       <Icon name={tone === 'bad' ? 'alert-circle' : 'checkmark-circle'} color="onMain" />
@@ -57,7 +57,7 @@ const styles = StyleSheet.create({
     maxWidth: '90%',
     paddingVertical: space.md,
     paddingHorizontal: space.lg,
-    borderRadius: radius.sheet,
+    borderRadius: radius.card,
     pointerEvents: 'none',
   },
   message: { flexShrink: 1 },

@@ -55,7 +55,10 @@ export function Button({
 }: ButtonProps & { isBusy?: boolean }) {
   const { text, textColor, surface } = useLook(look);
   return (
-    <Tappable {...control} style={[styles.shape, styles.button, surface, fill && styles.fill]}>
+    <Tappable
+      {...control}
+      style={[styles.shape, styles.button, surface, fill && [styles.fill, styles.snug]]}
+    >
       {isBusy ? (
         <ActivityIndicator color={textColor} aria-hidden />
       ) : (
@@ -79,7 +82,7 @@ export function Pill({ look = 'card', icon, fill, text, opensList, ...control }:
   const { text: color, surface } = useLook(look);
   return (
     <Tappable {...control} style={fill ? styles.grow : styles.bounded}>
-      <View style={[styles.shape, styles.pill, surface]}>
+      <View style={[styles.shape, styles.pill, surface, fill && styles.snug]}>
         {icon && <Icon name={icon} size={16} color={color} />}
         <Text variant="strong" color={color} numberOfLines={1} style={styles.shrink}>
           {text ?? control.label}
@@ -110,8 +113,9 @@ const styles = StyleSheet.create({
     borderRadius: radius.round,
     borderWidth: 1,
   },
-  button: { paddingHorizontal: space.md, paddingVertical: space.xs },
+  button: { paddingHorizontal: space.lg, paddingVertical: space.xs },
   pill: { minHeight: 40, paddingHorizontal: space.md },
+  snug: { paddingHorizontal: 6 },
   disc: { width: 40, height: 40, alignSelf: 'center' },
   fill: { flex: 1 },
   bounded: { flexShrink: 1, maxWidth: 240 },

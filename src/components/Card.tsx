@@ -39,18 +39,33 @@ interface HeroFigureProps {
   readonly label: string;
   readonly amount: string;
   readonly isSmall?: boolean;
+  /** A last line of the card, with the amount beside its label. */
+  readonly isInline?: boolean;
   readonly fill?: boolean;
 }
 
-export function HeroFigure({ label, amount, isSmall, fill }: HeroFigureProps) {
+export function HeroFigure({ label, amount, isSmall, isInline, fill }: HeroFigureProps) {
+  const { inline } = useCardStyles();
   return (
-    <Stack fill={fill} accessible role="group" aria-label={`${label}, ${amount}`}>
+    <Stack
+      fill={fill}
+      accessible
+      role="group"
+      aria-label={`${label}, ${amount}`}
+      style={isInline && inline}
+    >
       <Text variant="overline" color="onHeroQuiet">
         {label}
       </Text>
-      <FittedAmount variant={isSmall ? 'amount' : 'heroAmount'} color="onHero">
-        {amount}
-      </FittedAmount>
+      {isInline ? (
+        <Text variant="heading" color="onHero" isFigure>
+          {amount}
+        </Text>
+      ) : (
+        <FittedAmount variant={isSmall ? 'amount' : 'heroAmount'} color="onHero">
+          {amount}
+        </FittedAmount>
+      )}
     </Stack>
   );
 }
@@ -63,6 +78,15 @@ export const useCardStyles = themedStyles((colors) => ({
     borderRadius: radius.card,
   },
   padded: { padding: space.md, gap: space.sm },
+  inline: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    paddingTop: space.sm,
+    borderTopWidth: 1,
+    borderTopColor: colors.outline,
+  },
   rule: { height: 1, marginHorizontal: space.md, backgroundColor: colors.border },
   hero: {
     backgroundColor: colors.hero,

@@ -12,6 +12,10 @@ function widthInEms(text: string): number {
   return markCount * MARK_WIDTH + (text.length - markCount) * DIGIT_WIDTH;
 }
 
+export function narrowestWidthOf(amount: string): number {
+  return Math.ceil(widthInEms(amount) * MIN_FONT_SIZE);
+}
+
 /** An amount that shrinks to the width it is given, as it may be neither cut nor abbreviated. */
 export function FittedAmount({ variant = 'amount', ...text }: TextProps) {
   const [width, setWidth] = useState(Infinity);

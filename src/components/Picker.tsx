@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 import { Dropdown, type IDropdownRef } from 'react-native-element-dropdown';
 import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useRowLimit } from '../hooks/useRowLimit';
 import { radius, space } from '../theme/tokens';
 import { themedStyles, useColors } from '../theme/useTheme';
 import { Button, IconButton } from './Button';
@@ -51,6 +52,8 @@ export function Picker<Value>({
   const dropdown = useRef<IDropdownRef>(null as unknown as IDropdownRef);
   const [search, setSearch] = useState<string | null>(null);
 
+  const { rowLimit, showMore } = useRowLimit();
+
   const open = () => {
     Keyboard.dismiss();
     dropdown.current.open();
@@ -87,7 +90,7 @@ export function Picker<Value>({
       ref={dropdown}
       mode="modal"
       dropdownPosition="bottom"
-      data={search === null ? [] : optionsFor(search)}
+      data={search === null ? [] : optionsFor(search).slice(0, rowLimit)}
       labelField="title"
       valueField="value"
       search
@@ -127,6 +130,8 @@ export function Picker<Value>({
         accessibilityLabel: title,
         contentContainerStyle: styles.list,
         ItemSeparatorComponent: Rule,
+        windowSize: 2,
+        onEndReached: () => showMore(rowLimit),
         ListEmptyComponent: (
           <Text color="quiet" align="center" style={styles.empty}>
             {search || !emptyText ? t('common.noMatches') : emptyText}

@@ -10,6 +10,7 @@ import { Inline, Stack } from './layout';
 import { Text } from './Text';
 
 const LONG_TITLE_LENGTH = 18;
+const LONG_BESIDE_ACTIONS = 15;
 
 interface ScreenProps {
   readonly title?: string;
@@ -40,7 +41,9 @@ export function Screen({ title, kind = 'page', actions, footer, children }: Scre
           <Text
             variant="title"
             role="heading"
-            size={title.length > LONG_TITLE_LENGTH ? 19 : undefined}
+            size={
+              title.length > (actions ? LONG_BESIDE_ACTIONS : LONG_TITLE_LENGTH) ? 19 : undefined
+            }
             numberOfLines={3}
             maxFontSizeMultiplier={1.3}
             style={isTab ? styles.tabTitle : styles.title}

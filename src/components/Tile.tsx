@@ -1,10 +1,14 @@
+import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { space } from '../theme/tokens';
 import { useColors } from '../theme/useTheme';
 import { useCardStyles } from './Card';
-import { FittedAmount } from './FittedAmount';
+import { FittedAmount, narrowestWidthOf } from './FittedAmount';
+import { Inline } from './layout';
 import { Tappable } from './Tappable';
 import { Text } from './Text';
+
+const SIDES_WIDTH = space.md + space.xs + 2;
 
 interface TileProps {
   readonly title: string;
@@ -15,6 +19,7 @@ interface TileProps {
   readonly onPress: () => void;
 }
 
+/** A tile whose amount cannot shrink enough takes a line of its own. */
 export function Tile({ title, amount, caption, isChosen, onPress }: TileProps) {
   const { surface } = useCardStyles();
   const { link } = useColors();
@@ -22,7 +27,12 @@ export function Tile({ title, amount, caption, isChosen, onPress }: TileProps) {
     <Tappable
       label={[title, amount, caption].filter(Boolean).join(', ')}
       onPress={onPress}
-      style={[surface, styles.tile, isChosen && { borderColor: link }]}
+      style={[
+        surface,
+        styles.tile,
+        { minWidth: narrowestWidthOf(amount) + SIDES_WIDTH },
+        isChosen && { borderColor: link },
+      ]}
     >
       <Text variant={caption ? 'small' : 'caption'} color={caption ? 'text' : 'quiet'}>
         {title}
@@ -37,7 +47,16 @@ export function Tile({ title, amount, caption, isChosen, onPress }: TileProps) {
   );
 }
 
+export function TileRow({ children }: { children: ReactNode }) {
+  return (
+    <Inline stretch wrap style={styles.row}>
+      {children}
+    </Inline>
+  );
+}
+
 const styles = StyleSheet.create({
+  row: { rowGap: space.sm },
   tile: {
     flex: 1,
     justifyContent: 'space-between',

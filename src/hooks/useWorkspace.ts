@@ -1,5 +1,6 @@
-import { createContext, useContext } from 'react';
-import { useDispatch, useSelector } from 'react-redux';
+import { NavigationContext } from '@react-navigation/native';
+import { createContext, useCallback, useContext, useSyncExternalStore } from 'react';
+import { useDispatch, useSelector, useStore } from 'react-redux';
 import type { Book } from '../domain/book/Book';
 import type { AppState, AppStore } from '../store/createAppStore';
 import type { Workspace } from '../store/Workspace';
@@ -22,6 +23,19 @@ export const useToday = () => useAppSelector(({ book }) => book.today);
 /** The open book. It is a new object after each change, so it can be a dependency of a memo. */
 export function useBook(): Book {
   const workspace = useWorkspace();
-  useAppSelector(({ book }) => book.revision);
-  return workspace.open.view;
+  const store = useStore();
+  const screen = useContext(NavigationContext);
+  // A screen out of sight catches up when it comes back, so a save redraws only the one in view.
+  const subscribe = useCallback(
+    (redraw: () => void) => {
+      const stopOnChange = store.subscribe(() => screen?.isFocused() !== false && redraw());
+      const stopOnFocus = screen?.addListener('focus', redraw);
+      return () => {
+        stopOnChange();
+        stopOnFocus?.();
+      };
+    },
+    [store, screen],
+  );
+  return useSyncExternalStore(subscribe, () => workspace.open.view);
 }

@@ -1,5 +1,6 @@
 import { format } from 'date-fns/format';
 import type { TFunction } from 'i18next';
+import { obtain } from '../domain/lists';
 import type { Currency } from '../domain/money/currencies';
 import { formatAmount, formatDigits, formatSignedAmount } from '../domain/money/formatAmount';
 import { ALL_TIME, dateOf, type Day, type DayRange, shiftDay } from '../domain/time/days';
@@ -14,7 +15,10 @@ export function dotted(...parts: (string | false | null | undefined)[]): string 
 /** Amounts and dates as one language writes them. */
 export function createFormats(t: TFunction, language: Language, currency: Currency, today: Day) {
   const { digits, dates: locale } = LANGUAGES[language];
-  const written = (day: Day, pattern: string) => digits(format(dateOf(day), pattern, { locale }));
+  // Lists repeat few days, and date-fns is slow to write one.
+  const writtenDays = new Map<string, string>();
+  const written = (day: Day, pattern: string) =>
+    obtain(writtenDays, day + pattern, () => digits(format(dateOf(day), pattern, { locale })));
   const withYear = (day: Day, pattern: string) =>
     written(day, day.slice(0, 4) === today.slice(0, 4) ? pattern : `${pattern} yyyy`);
   const fullDay = (day: Day) => written(day, 'd MMM yyyy');
@@ -32,7 +36,8 @@ export function createFormats(t: TFunction, language: Language, currency: Curren
     month,
     shortMonth: (day: Day) => written(day, 'MMM yyyy'),
     shortDay: (day: Day) => withYear(day, 'd MMM'),
-    dayHeading: (day: Day) => withYear(day, 'EEEE d MMMM'),
+    // date-fns ends the Bangla for Thursday with a space.
+    dayHeading: (day: Day) => withYear(day, 'EEEE d MMMM').replace('  ', ' '),
 
     longDay(day: Day) {
       const date = withYear(day, 'd MMMM');

@@ -28,16 +28,27 @@ export function AgeBands({ amounts }: { amounts: readonly number[] }) {
             ),
         )}
       </View>
-      <Inline spread wrap>
-        {bands.map(({ label, amount }) => (
-          <Stack key={label} accessible role="group" aria-label={`${label}, ${money(amount)}`}>
-            <Text variant="caption" color="onHeroQuiet">
-              {label}
-            </Text>
-            <Text variant="small" color="onHero" isFigure>
-              {money(amount)}
-            </Text>
-          </Stack>
+      {/* In pairs, so that four amounts too wide for one line make two even ones. */}
+      <Inline wrap style={styles.amounts}>
+        {[bands.slice(0, 2), bands.slice(2)].map((pair, index) => (
+          <Inline key={index} style={styles.grow}>
+            {pair.map(({ label, amount }) => (
+              <Stack
+                key={label}
+                style={styles.grow}
+                accessible
+                role="group"
+                aria-label={`${label}, ${money(amount)}`}
+              >
+                <Text variant="caption" color="onHeroQuiet">
+                  {label}
+                </Text>
+                <Text variant="small" color="onHero" isFigure>
+                  {money(amount)}
+                </Text>
+              </Stack>
+            ))}
+          </Inline>
         ))}
       </Inline>
     </Stack>
@@ -52,5 +63,7 @@ const styles = StyleSheet.create({
     borderRadius: radius.round,
     overflow: 'hidden',
   },
+  amounts: { rowGap: space.xs },
+  grow: { flexGrow: 1 },
   part: { minWidth: space.xs },
 });

@@ -6,7 +6,7 @@ import { Text } from '../Text';
 export function SectionHeading({ title, total }: { title: string; total?: string }) {
   return (
     <Inline spread style={styles.heading}>
-      <Text variant="overline" color="quiet" role="heading" style={styles.title}>
+      <Text variant="overline" color="quiet" role="heading" numberOfLines={2} style={styles.title}>
         {title}
       </Text>
       {total ? (

@@ -12,7 +12,7 @@ import { EntryRow } from '../../components/lists/EntryRow';
 import { GroupedList } from '../../components/lists/GroupedList';
 import { Screen } from '../../components/Screen';
 import { Text } from '../../components/Text';
-import { Tile } from '../../components/Tile';
+import { Tile, TileRow } from '../../components/Tile';
 import { CASH_KINDS, cashBookOf, cashSummaryOf } from '../../domain/queries/cashBook';
 import { DEPOSIT_METHODS } from '../../domain/records/schema';
 import { useFilter } from '../../hooks/useFilter';
@@ -109,7 +109,7 @@ export function CashScreen() {
       {text !== undefined && (
         <SearchField autoFocus hint={t('history.searchHint')} value={text} onChange={setText} />
       )}
-      <Inline stretch wrap>
+      <TileRow>
         {DEPOSIT_METHODS.map((method) => (
           <Tile
             key={method}
@@ -119,7 +119,7 @@ export function CashScreen() {
             onPress={() => setShown(shown === method ? null : method)}
           />
         ))}
-      </Inline>
+      </TileRow>
     </>
   );
 

@@ -1,5 +1,5 @@
-import { Inline, Stack } from '../../components/layout';
-import { Tile } from '../../components/Tile';
+import { Stack } from '../../components/layout';
+import { Tile, TileRow } from '../../components/Tile';
 import type { Figures } from '../../domain/queries/figures';
 import type { HistoryKind } from '../../domain/queries/history';
 import type { Day } from '../../domain/time/days';
@@ -33,7 +33,7 @@ export function IndicatorTiles({ figures, asOf, onOpen }: IndicatorTilesProps) {
   return (
     <Stack gap="sm">
       {TILE_ROWS.map((row) => (
-        <Inline key={row[0]} stretch>
+        <TileRow key={row[0]}>
           {row.map((kind) => (
             <Tile
               key={kind}
@@ -43,7 +43,7 @@ export function IndicatorTiles({ figures, asOf, onOpen }: IndicatorTilesProps) {
               onPress={() => onOpen(kind)}
             />
           ))}
-        </Inline>
+        </TileRow>
       ))}
     </Stack>
   );

@@ -63,7 +63,7 @@ export function PartyAccount({ party, about, tools }: PartyAccountProps) {
           />
           {dues.length > 0 && <AgeBands amounts={ageingOf(dues, today)} />}
           {type === 'sr' && (
-            <HeroFigure isSmall label={t('figure.fund')} amount={money(book.fundOf(id))} />
+            <HeroFigure isInline label={t('figure.fund')} amount={money(book.fundOf(id))} />
           )}
         </HeroCard>
       </Stack>

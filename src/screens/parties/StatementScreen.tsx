@@ -70,14 +70,14 @@ export function StatementScreen({ route }: ScreenProps<'Statement'>) {
                 <HeroFigure
                   fill
                   isSmall
-                  label={t('statement.opening')}
-                  amount={money(statement.opening)}
+                  label={t('column.opening')}
+                  amount={money(column.opening)}
                 />
                 <HeroFigure
                   fill
                   isSmall
-                  label={t('statement.closing')}
-                  amount={money(statement.closing)}
+                  label={t('column.closing')}
+                  amount={money(column.closing)}
                 />
               </Inline>
             </HeroCard>

@@ -42,7 +42,7 @@ function ReportLine({
   return (
     <Stack accessible role="group" tabIndex={0} style={styles.line}>
       <Inline wrap>
-        <Text variant="strong" style={styles.words}>
+        <Text variant="strong" numberOfLines={3} style={styles.words}>
           {row.rank ? `${cellText('rank', row.rank, words)}. ${name}` : name}
         </Text>
         <Inline wrap style={styles.figures}>

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import type { View } from 'react-native';
 import { captureRef } from 'react-native-view-shot';
 import { showToast } from '../../components/AppToast';
+import { obtain } from '../../domain/lists';
 import type { ReportName } from '../../domain/reports/catalogue';
 import { csvOf } from '../../domain/reports/csv';
 import type { ReportTable } from '../../domain/reports/report';
@@ -36,9 +37,11 @@ export function useReportExport(report: ReportName, range: DayRange) {
         content: await captureRef(pictured, { format, result: 'base64' }),
       };
     }
+    // A term stands in every row, and looking it up each time would take seconds.
+    const terms = new Map<string, string>();
     const content = csvOf(table, {
       column: (column) => t(`column.${column}`),
-      term: (term) => t(`kind.${term}`),
+      term: (term) => obtain(terms, term, () => t(`kind.${term}`)),
     });
     return { mimeType: 'text/csv', encoding: 'utf8', content };
   }

@@ -1,4 +1,5 @@
 import { StyleSheet } from 'react-native';
+import { FittedAmount } from '../../components/FittedAmount';
 import { Icon } from '../../components/Icon';
 import { InputBox } from '../../components/InputBox';
 import { Inline, Stack } from '../../components/layout';
@@ -56,9 +57,9 @@ export function SettleRow({ balance: { due, remaining }, typed, onChange }: Sett
             <Text variant="strong" numberOfLines={2}>
               {shop}
             </Text>
-            <Text variant="small" color="link" isFigure>
+            <FittedAmount variant="strong" color="link">
               {money(remaining)}
-            </Text>
+            </FittedAmount>
             <Text variant="caption" color="quiet" numberOfLines={2}>
               {about}
             </Text>

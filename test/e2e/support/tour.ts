@@ -175,6 +175,7 @@ export async function tourBook(app, visit) {
   await visit('form-deposit');
   await app.back();
   await app.tap(t('counter.open'));
+  await app.tap(t('common.clear'));
   await page.getByRole('textbox').nth(0).fill('3');
   await page.getByRole('textbox').nth(3).fill('4');
   await visit('counter');
