@@ -46,7 +46,8 @@ module.exports = {
         locationWhenInUsePermission: 'Rokor uses your location only when you pin a shop.',
         locationAlwaysPermission: false,
         locationAlwaysAndWhenInUsePermission: false,
-        motionUsagePermission: false,
+        // expo-location always links the motion API, and Apple rejects a build that has no text for it.
+        motionUsagePermission: 'Rokor does not read your motion activity.',
       },
     ],
     [

@@ -10,6 +10,7 @@ import {
   initialWindowMetrics,
   SafeAreaProvider,
   SafeAreaView,
+  useSafeAreaInsets,
 } from 'react-native-safe-area-context';
 import { AppToast } from './components/AppToast';
 import { ConfirmProvider } from './components/ConfirmDialog';
@@ -38,19 +39,30 @@ export function AppFrame({ language, children }: { language: Language; children:
         <I18nextProvider i18n={i18n}>
           <ConfirmProvider>
             <BottomSheetModalProvider>
-              {/* Edge to edge, Android no longer shrinks the window for the keyboard. */}
-              <KeyboardAvoidingView behavior="padding" style={styles.page}>
-                <SafeAreaView edges={['top', 'left', 'right']} style={styles.page}>
-                  <ErrorBoundary>{children}</ErrorBoundary>
-                </SafeAreaView>
-              </KeyboardAvoidingView>
+              <ClearOfSystemBars>
+                <ErrorBoundary>{children}</ErrorBoundary>
+                <AppToast />
+              </ClearOfSystemBars>
             </BottomSheetModalProvider>
           </ConfirmProvider>
-          <AppToast />
           <StatusBar style="auto" />
         </I18nextProvider>
       </SafeAreaProvider>
     </GestureHandlerRootView>
+  );
+}
+
+/** Edge to edge, Android no longer shrinks the window for the keyboard, so this makes room for it. */
+function ClearOfSystemBars({ children }: { children: ReactNode }) {
+  const styles = useStyles();
+  // Each screen keeps clear of the home bar itself, and the keyboard covers that gap.
+  const { bottom } = useSafeAreaInsets();
+  return (
+    <KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={-bottom} style={styles.page}>
+      <SafeAreaView edges={['top', 'left', 'right']} style={styles.page}>
+        {children}
+      </SafeAreaView>
+    </KeyboardAvoidingView>
   );
 }
 

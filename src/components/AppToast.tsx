@@ -45,6 +45,7 @@ export function AppToast() {
         type="good"
         position="bottom"
         bottomOffset={bottom + BOTTOM_OFFSET}
+        avoidKeyboard={false}
         swipeable={false}
       />
     </View>

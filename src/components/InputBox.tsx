@@ -1,16 +1,24 @@
 import { type ComponentType, type ReactNode, type Ref, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { type StyleProp, TextInput, type TextInputProps, View, type ViewStyle } from 'react-native';
+import {
+  Platform,
+  type StyleProp,
+  TextInput,
+  type TextInputProps,
+  View,
+  type ViewStyle,
+} from 'react-native';
 import { radius, space, TOUCH_SIZE } from '../theme/tokens';
 import { BENGALI_RUN, type TextVariant, TYPE_SCALE } from '../theme/typography';
 import { themedStyles, useColors } from '../theme/useTheme';
 import { IconButton } from './Button';
 import { Icon } from './Icon';
 
-export interface InputBoxProps extends TextInputProps {
+export interface InputBoxProps extends Omit<TextInputProps, 'style'> {
   readonly label: string;
   readonly value: string;
   readonly variant?: TextVariant;
+  readonly align?: 'center' | 'right';
   readonly isInvalid?: boolean;
   readonly before?: ReactNode;
   readonly after?: ReactNode;
@@ -28,13 +36,15 @@ export function InputBox({
   after,
   boxStyle,
   Input = TextInput,
-  style,
+  align,
   onBlur,
   ...input
 }: InputBoxProps) {
   const colors = useColors();
   const styles = useBoxStyles();
   const [isFocused, setIsFocused] = useState(false);
+  // On Android, an input that is not aligned left keeps a drag from scrolling its list.
+  const textAlign = Platform.OS === 'android' ? undefined : align;
   const face = TYPE_SCALE[variant];
   const fontFamily = BENGALI_RUN.test(input.value || (input.placeholder ?? ''))
     ? face.bengali
@@ -46,12 +56,14 @@ export function InputBox({
         aria-label={label}
         placeholderTextColor={colors.quiet}
         {...input}
+        // Left on, Android selects all again when the field next changes size, in mid-typing.
+        selectTextOnFocus={input.selectTextOnFocus && !isFocused}
         onFocus={() => setIsFocused(true)}
         onBlur={(event) => {
           setIsFocused(false);
           onBlur?.(event);
         }}
-        style={[styles.input, { fontFamily, fontSize: face.size }, style]}
+        style={[styles.input, { fontFamily, fontSize: face.size, textAlign }]}
       />
       {after}
     </View>

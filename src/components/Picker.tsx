@@ -13,6 +13,8 @@ import { Inline, Stack } from './layout';
 import { Row } from './lists/Row';
 import { Text } from './Text';
 
+const SHEET_SHARE = 0.88;
+
 export interface PickerOption<Value> {
   readonly value: Value;
   readonly title: string;
@@ -48,6 +50,7 @@ export function Picker<Value>({
   const styles = useStyles();
   const colors = useColors();
   const { width, height } = useSafeAreaFrame();
+  const sheetHeight = height * SHEET_SHARE;
   const { bottom } = useSafeAreaInsets();
   const dropdown = useRef<IDropdownRef>(null as unknown as IDropdownRef);
   const [search, setSearch] = useState<string | null>(null);
@@ -106,7 +109,9 @@ export function Picker<Value>({
         {
           width,
           paddingBottom: bottom + space.sm,
-          [searchHint ? 'height' : 'maxHeight']: height * 0.88,
+
+          maxHeight: sheetHeight,
+          height: searchHint ? sheetHeight : undefined,
         },
       ]}
       placeholder=""
@@ -131,6 +136,7 @@ export function Picker<Value>({
         contentContainerStyle: styles.list,
         ItemSeparatorComponent: Rule,
         windowSize: 2,
+        keyboardDismissMode: 'on-drag',
         onEndReached: () => showMore(rowLimit),
         ListEmptyComponent: (
           <Text color="quiet" align="center" style={styles.empty}>
@@ -147,7 +153,11 @@ const useStyles = themedStyles((colors) => ({
   trigger: { flexGrow: 1, flexShrink: 1 },
   hidden: { display: 'none' },
   sheet: {
-    marginTop: 'auto',
+    // Whatever its mode, the library hangs the list under the trigger on a low-density screen.
+    position: 'absolute',
+    bottom: 0,
+    left: undefined,
+    alignSelf: 'center',
     borderWidth: 0,
     borderTopLeftRadius: radius.sheet,
     borderTopRightRadius: radius.sheet,

@@ -1,4 +1,3 @@
-import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { space } from '../theme/tokens';
 import { useColors } from '../theme/useTheme';
@@ -19,20 +18,21 @@ interface TileProps {
   readonly onPress: () => void;
 }
 
-/** A tile whose amount cannot shrink enough takes a line of its own. */
-export function Tile({ title, amount, caption, isChosen, onPress }: TileProps) {
+function Tile({
+  title,
+  amount,
+  caption,
+  isChosen,
+  onPress,
+  minWidth,
+}: TileProps & { minWidth: number }) {
   const { surface } = useCardStyles();
   const { link } = useColors();
   return (
     <Tappable
       label={[title, amount, caption].filter(Boolean).join(', ')}
       onPress={onPress}
-      style={[
-        surface,
-        styles.tile,
-        { minWidth: narrowestWidthOf(amount) + SIDES_WIDTH },
-        isChosen && { borderColor: link },
-      ]}
+      style={[surface, styles.tile, { minWidth }, isChosen && { borderColor: link }]}
     >
       <Text variant={caption ? 'small' : 'caption'} color={caption ? 'text' : 'quiet'}>
         {title}
@@ -47,10 +47,14 @@ export function Tile({ title, amount, caption, isChosen, onPress }: TileProps) {
   );
 }
 
-export function TileRow({ children }: { children: ReactNode }) {
+/** Equal tiles side by side, or one under another if an amount cannot shrink enough. */
+export function TileRow({ tiles }: { tiles: readonly TileProps[] }) {
+  const minWidth = SIDES_WIDTH + Math.max(...tiles.map(({ amount }) => narrowestWidthOf(amount)));
   return (
     <Inline stretch wrap style={styles.row}>
-      {children}
+      {tiles.map((tile) => (
+        <Tile key={tile.title} {...tile} minWidth={minWidth} />
+      ))}
     </Inline>
   );
 }

@@ -22,7 +22,7 @@ const AS_TEXT = new RegExp(String.raw`^\(?${ANGLE}([ns])? ?[,; ] ?${ANGLE}([ew])
 
 /** Reads pasted coordinates, or a Google Maps link that holds them. */
 export function parsePin(typed: string): Pin | PinProblem {
-  const text = foldText(typed).replace(/−/g, '-');
+  const text = foldText(typed);
   const isLink = /https?:|^geo:|goo\.gl|google\./.test(text);
   const [lat, lng] = (isLink ? anglesInLink(text) : anglesInText(text)) ?? [];
   if (lat === undefined || lng === undefined) return isLink ? 'pinLinkEmpty' : 'pinInvalid';

@@ -18,9 +18,11 @@ export function tidyText(text: string): string {
   return tidy.replace(INVISIBLE, '').trim() === '' ? '' : tidy;
 }
 
-/** The form in which texts are compared: case, spacing, Unicode form and digit script drop out. */
+/** The form in which texts are compared: however a keyboard writes a letter, digit or mark. */
 export function foldText(text: string): string {
   return asciiDigits(text.replace(INVISIBLE, '').toLowerCase().normalize('NFC'))
+    .replace(/[‘’]/g, "'")
+    .replace(/[\u2010-\u2015\u2212]/g, '-')
     .replace(/\s+/g, ' ')
     .trim();
 }

@@ -1,5 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useNavigation } from '@react-navigation/native';
+import { useEffect, useRef } from 'react';
 import {
   type DefaultValues,
   type FieldValues,
@@ -7,12 +8,16 @@ import {
   type PathValue,
   useForm,
 } from 'react-hook-form';
+import { Platform } from 'react-native';
 import type * as z from 'zod/mini';
 import { showToast } from '../components/AppToast';
 import type { Command } from '../domain/commands/command';
 import { useSave } from './useCommands';
 import { useLeaveGuard } from './useLeaveGuard';
 import { useOneAtATime } from './useOneAtATime';
+
+/** Android shows no keyboard for a field focused while a picker's window is still closing. */
+const FOCUS_DELAY_MS = Platform.OS === 'android' ? 200 : 0;
 
 export interface CommandFormOptions<Typed, Values> {
   readonly schema: z.ZodMiniType<Values, Typed>;
@@ -41,6 +46,15 @@ export function useCommandForm<Typed extends FieldValues, Values extends FieldVa
   });
   const { dirtyFields, isDirty, isSubmitted, errors } = form.formState;
   const guard = useLeaveGuard(isDirty);
+
+  // A form left open overnight moves to the new day, unless another date was picked.
+  const offeredDate = useRef(initial.date);
+  useEffect(() => {
+    const date = 'date' as Path<Typed>;
+    if (initial.date !== offeredDate.current && form.getValues(date) === offeredDate.current)
+      form.resetField(date, { defaultValue: initial.date });
+    offeredDate.current = initial.date;
+  }, [form, initial.date]);
 
   function submit(afterSave: (values: Values) => void) {
     const saveValues = async (values: Values) => {
@@ -80,7 +94,7 @@ export function useCommandForm<Typed extends FieldValues, Values extends FieldVa
     /** Fills a field in as if the person had. */
     fill: <Name extends Path<Typed>>(name: Name, value: PathValue<Typed, Name>) =>
       form.setValue(name, value, { shouldDirty: true, shouldValidate: isSubmitted }),
-    focus: (name: Path<Typed>) => form.setFocus(name),
+    focus: (name: Path<Typed>) => void setTimeout(() => form.setFocus(name), FOCUS_DELAY_MS),
     save: () =>
       submit((values) => {
         guard.release();

@@ -11,7 +11,7 @@ import type { OpenBook } from './Workspace';
 /** Mirrors an opened store in Redux, and keeps it syncing until it is closed. */
 export const connectBook =
   (store: BookStore, uid: string, deviceId: string): AppThunk<OpenBook> =>
-  (dispatch, getState, { services: { cloudFor, device } }) => {
+  (dispatch, getState, { services: { auth, cloudFor, device } }) => {
     let isClosed = false;
     const engine = new SyncEngine(store, cloudFor(uid), device.nowMs);
     const scheduler = new SyncScheduler(async (retryFailed) => {
@@ -39,6 +39,7 @@ export const connectBook =
       dispatch(connectionChanged(isConnected));
       if (isConnected) void scheduler.request({ retryFailed: true });
     });
+    const stopWatchingSession = auth.watchSession(() => void scheduler.request());
     const foreground = AppState.addEventListener('change', (state) =>
       state === 'active' ? scheduler.startPolling() : scheduler.stopPolling(),
     );
@@ -52,6 +53,7 @@ export const connectBook =
         isClosed = true;
         stopMirroring();
         stopWatchingConnection();
+        stopWatchingSession();
         foreground.remove();
         scheduler.stopPolling();
         return store.close();

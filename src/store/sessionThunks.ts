@@ -90,18 +90,22 @@ export const signOut =
   (): Task =>
   async (dispatch, _, { services }) => {
     await writeNote(services.storage.disk, 'account', null);
-    try {
-      await dispatch(closeBook());
-      await services.auth.signOut();
-    } finally {
-      dispatch(signedOut());
-    }
+    await dispatch(closeBook());
+    dispatch(signedOut());
+    // With no book open a session that lingers is of no use, and the next sign-in replaces it.
+    await services.auth.signOut().catch(() => undefined);
   };
 
 export const deleteAccount =
   (account: Account, password: string): Task =>
   async (dispatch, _, { services }) => {
     await services.auth.deleteAccount(account, password);
+    await dispatch(removeFromPhone(account));
+  };
+
+export const removeFromPhone =
+  (account: Account): Task =>
+  async (dispatch, _, { services }) => {
     await dispatch(closeBook());
     await Vault.wipe(services.storage, account.uid).finally(() => dispatch(signOut()));
   };

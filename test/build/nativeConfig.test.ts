@@ -35,7 +35,9 @@ test('only the permissions in use are asked for', () => {
     'INTERNET',
     'VIBRATE',
   ]);
-  expect(Object.entries(ios.infoPlist).filter(([key]) => key.endsWith('UsageDescription'))).toEqual(
-    [['NSLocationWhenInUseUsageDescription', 'Rokor uses your location only when you pin a shop.']],
-  );
+  const texts = Object.entries(ios.infoPlist).filter(([key]) => key.endsWith('UsageDescription'));
+  expect(Object.fromEntries(texts)).toEqual({
+    NSLocationWhenInUseUsageDescription: 'Rokor uses your location only when you pin a shop.',
+    NSMotionUsageDescription: 'Rokor does not read your motion activity.',
+  });
 });

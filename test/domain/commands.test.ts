@@ -203,3 +203,16 @@ test('the currency is an edit of the one settings record', () => {
     { id: 'settings', createdAt: 0, entryStamp: 0, currencyCode: 'NPR', currencySymbol: 'Rs' },
   ]);
 });
+
+test('a backdated deposit that overdraws only a day in between is a caution too', () => {
+  const on = (day, kind) => ({
+    do: kind,
+    sr: 'a',
+    market: 'north',
+    method: 'bank',
+    amount: '100',
+    date: `2026-07-0${day}`,
+  });
+  const book = new TestBook([on(1, 'cash'), on(3, 'deposit'), on(5, 'cash')]);
+  expect(book.preview(on(2, 'deposit')).cautions).toMatchObject([{ cashInHand: -10_000 }]);
+});

@@ -48,7 +48,8 @@ test('text is trimmed, what is blank is stored as null, and limits are named', (
 });
 
 test.each([
-  ['karim  PHARMACY', true],
+  ["karim's  PHARMACY", true],
+  ['01700\u2011000', true],
   ['+880 1700-000111', true],
   ['(01700) 000', true],
   ['01700-000222', false],
@@ -59,8 +60,8 @@ test.each([
       do: 'shop',
       id: 'k',
       market: 'north',
-      name: 'Karim Pharmacy',
-      phone: '০১৭০০ ০০০১১১',
+      name: 'Karim’s Pharmacy',
+      phone: '০১৭০০ ০০০১১১, 01800-000999',
       address: 'Station Road',
     },
   ]);

@@ -48,11 +48,15 @@ test('the market and period are remembered, and a tile opens its history with bo
   await app.expectFigures({ Total: '৳70' }, 'group');
 });
 
-test('left open overnight, Home moves to the new day', async ({ phone }) => {
+test('left open overnight, Home and a form move to the new day', async ({ phone }) => {
   const app = await phone(await accountAfter(TWO_DAYS));
+  await app.go('Shops', 's1', 'Assign due');
   await app.page.clock.fastForward('07:00:00');
+  await app.fill({ Amount: '1' });
+  await app.save();
+  await app.go('Home');
   await app.expectText('Today, 16 July');
-  await app.expectFigures({ 'Assigned Due': '৳0', 'Outstanding Due': '৳379' });
+  await app.expectFigures({ 'Assigned Due': '৳1', 'Outstanding Due': '৳380' });
 });
 
 test('Acceptance 12: every amount shows the chosen currency symbol', async ({ phone }) => {
@@ -90,4 +94,15 @@ test('the language follows the phone until one is chosen', async ({ phone }) => 
   await app.expectText('Sync now');
   await app.page.reload();
   await app.expectFigures({ 'Assigned Due': '৳79, 2 dues' });
+});
+
+test('on a low-density screen, a picker still fills the width at the bottom', async ({ phone }) => {
+  const app = await phone(await accountAfter(), {
+    width: 384,
+    height: 853,
+    deviceScaleFactor: 1.875,
+  });
+  await app.go('Shops', 'Market');
+  await expect(app.find('south', 'radio')).toBeInViewport({ ratio: 1 });
+  expect((await app.find('south', 'radio').boundingBox()).y).toBeGreaterThan(760);
 });

@@ -38,7 +38,12 @@ async function perform(phone, step, { idOf, labelOf }) {
       return 'ok';
   }
   const labels = [step.id, step.credit];
-  phone.newId = () => idOf(labels.shift());
+  phone.newId = () => {
+    const label = labels.shift();
+    if (label === undefined || phone.book.stored(idOf(label)))
+      throw new Error(`${JSON.stringify(step)} needs an id that no record has.`);
+    return idOf(label);
+  };
   return (await phone.attempt(commandFor(step, idOf))).refusal ? 'refused' : 'ok';
 }
 
@@ -61,8 +66,8 @@ export async function playScenario({ now, steps }) {
 
   const results = [];
   for (const step of steps) {
-    for (const clock of [cloud, ...phones.values()]) clock.nowMs += STEP_MS;
     results.push(await perform(phones.get(step.on ?? 'A'), step, ids));
+    for (const clock of [cloud, ...phones.values()]) clock.nowMs += STEP_MS;
   }
   return results;
 }

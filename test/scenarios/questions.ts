@@ -13,7 +13,7 @@ const FIGURES =
 export function rangeNamed(period) {
   if (!period || period === 'all') return ALL_TIME;
   return rangeOf({
-    unit: ['year', 'month', 'day'][period.split('-').length - 1],
+    unit: ['year', 'month', 'day'][String(period).split('-').length - 1],
     day: `${period}-01-01`.slice(0, 10),
   });
 }
@@ -43,7 +43,7 @@ export const QUESTIONS = {
     };
   },
 
-  search({ book, today }, { marketId, text }, labelOf) {
+  search({ book, today }, { marketId, text = '' }, labelOf) {
     const shops = debtorsIn(book, 'shop', marketId, 'name', today).map(({ party }) => party);
     return shops
       .filter(partyMatcher(text))

@@ -145,3 +145,13 @@ test('a closed store writes nothing more', async () => {
   await phone.store.close();
   await expect(phone.run(addTeam({ name: 'Late' }))).rejects.toThrow('closed');
 });
+
+test('a compaction that fails leaves no pages behind', async () => {
+  const phone = await Phone.start();
+  phone.storage.faultOnWrite = (key) =>
+    key.includes('checkpoint') && !phone.storage.values.has(key) ? 'landThenFail' : undefined;
+  await fillJournal(phone);
+  expect([...keysOf(phone, 'page'), ...keysOf(phone, 'checkpoint')]).toEqual([]);
+  await phone.launch();
+  expect(phone.book.recordCount).toBe(MAX_JOURNAL_VALUES);
+});

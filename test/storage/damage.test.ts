@@ -1,6 +1,6 @@
 import { generateBook } from '../../dev/sample/generateBook';
-import { addTeam } from '../../src/domain/commands/parties';
-import { BookStore } from '../../src/services/storage/BookStore';
+import { addTeam, editMarket } from '../../src/domain/commands/parties';
+import { BookStore, MAX_JOURNAL_VALUES } from '../../src/services/storage/BookStore';
 import { MemoryCloud } from '../doubles/MemoryCloud';
 import { nodeCryptography } from '../doubles/MemoryStorage';
 import { Phone } from '../doubles/Phone';
@@ -82,4 +82,37 @@ test('an unsynced entry that was set aside comes back once it can be read', asyn
   phone.storage.isUnreadable = () => false;
   await phone.launch();
   expect([phone.book.nameOf(unsyncedId), phone.pendingIds]).toEqual(['Not synced', [unsyncedId]]);
+  expect(phone.store.damage.cause).toBe('valuesRecovered');
+});
+
+test('a read that fails once is no damage', async () => {
+  const faults = [true];
+  phone.storage.isUnreadable = (key) => key.includes('journal') && faults.pop();
+  await phone.launch();
+  expect([faults, phone.store.damage, phone.pendingIds]).toEqual([[], null, [unsyncedId]]);
+});
+
+test('an older copy, pulled while a page could not be read, does not undo the edit in that page', async () => {
+  const [{ id }] = records;
+  for (let count = 0; count < MAX_JOURNAL_VALUES; count++)
+    await phone.run(count === 0 ? editMarket(id, { name: 'Edited' }) : addTeam({ name: 'Filler' }));
+  await phone.store.settled();
+  const pages = [...phone.storage.values.keys()].filter((key) => key.includes('/page/'));
+  phone.storage.isUnreadable = (key) => pages.includes(key);
+  await phone.launch();
+  await phone.sync();
+  phone.storage.isUnreadable = (key) => key.includes('checkpoint');
+  await phone.launch();
+  expect(phone.book.nameOf(id)).toBe('Edited');
+});
+
+test('an edit whose pending mark could not be read is marked again by the pull', async () => {
+  const [{ id }] = records;
+  await phone.run(editMarket(id, { name: 'Edited' }));
+  const markedIn = lastKey('journal');
+  await phone.store.commit(() => ({ records: [phone.book.stored(id)] }));
+  phone.storage.isUnreadable = (key) => key === markedIn;
+  await phone.launch();
+  await phone.sync();
+  expect(phone.pendingIds).toEqual([id]);
 });

@@ -1,7 +1,7 @@
 import { countTotal } from '../money/cashCount';
 import { cashInHand } from '../queries/figures';
 import type { CashReceipt, Deposit, FieldsOf } from '../records/schema';
-import { ALL_TIME, type Day } from '../time/days';
+import { after, type Day } from '../time/days';
 import type { Command } from './command';
 import type { Draft } from './Draft';
 
@@ -42,12 +42,12 @@ export const editDeposit =
     return id;
   };
 
-/** Looks at the cash in hand now, and on the deposit's own day in case it is backdated. */
+/** Looks at the cash in hand on every day from the deposit's own, in case it is backdated. */
 function cautionIfOverdrawn(draft: Draft, deposit: Deposit, before?: Deposit): void {
   const { marketId } = deposit;
   const takenBy = (version: Deposit | undefined, day: Day) =>
     version?.marketId === marketId && version.date <= day ? version.amount : 0;
-  for (const day of [ALL_TIME.to, deposit.date]) {
+  for (const day of [...draft.book.activeDays(after(deposit.date)), deposit.date]) {
     const increase = takenBy(deposit, day) - takenBy(before, day);
     const left = cashInHand(draft.book, marketId, day) - increase;
     if (increase > 0 && left < 0) {

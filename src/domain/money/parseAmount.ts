@@ -7,6 +7,7 @@ export type AmountProblem =
   | 'amountNotPositive'
   | 'amountTooLarge'
   | 'amountDecimals'
+  | 'amountDotAfterSign'
   | 'amountGrouping';
 
 type ParsedAmount = { ok: true; amount: number } | { ok: false; problem: AmountProblem };
@@ -15,8 +16,7 @@ const SIGNS = [
   ...CURRENCIES.flatMap(({ code, symbol }) => [code, symbol.replace('$', '\\$')]),
   ...['taka', 'tk', 'টাকা', '₨'],
 ].join('|');
-// The dot of "Rs.500" ends an abbreviation, while that of "$.50" is a decimal mark.
-const LEADING_SIGN = new RegExp(`^(?:(?:rs|tk|ksh)\\.|${SIGNS}) ?`, 'i');
+const LEADING_SIGN = new RegExp(`^(${SIGNS}) ?`, 'i');
 const TRAILING_SIGN = new RegExp(`(?: ?(?:(?:${SIGNS})\\.?|/[-=])){1,2}$`, 'i');
 /** Thousands (1,250,000) or lakhs (12,50,000), with one separator throughout. */
 const GROUPED = /^[1-9]\d{0,2}([, .])(?:\d{2,3}\1)*\d{3}$/;
@@ -24,9 +24,10 @@ const SPACE_BEFORE_TWO_DIGITS = / \d\d\b/;
 
 /** Reads an amount as people type it, straight to minor units. What is ambiguous is refused. */
 export function parseAmount(typed: string): ParsedAmount {
-  const text = foldText(typed).replace(LEADING_SIGN, '').replace(TRAILING_SIGN, '');
+  const text = withoutSigns(foldText(typed));
+  if (text === null) return refused('amountDotAfterSign');
   if (text === '') return refused('amountMissing');
-  if (/^[-−–]/.test(text)) return refused('amountNotPositive');
+  if (text.startsWith('-')) return refused('amountNotPositive');
   if (!/^[\d., ]+$/.test(text) || !/\d/.test(text)) return refused('amountNotNumber');
 
   const decimal = /(,)(\d{1,2})$/.exec(text) ?? /(\.)(\d*)$/.exec(text);
@@ -45,6 +46,15 @@ export function parseAmount(typed: string): ParsedAmount {
     Number(whole.replace(/\D/g, '')) * MINOR_PER_UNIT + Number(fraction.padEnd(2, '0'));
   if (amount === 0) return refused('amountNotPositive');
   return amount > MAX_AMOUNT ? refused('amountTooLarge') : { ok: true, amount };
+}
+
+/** The dot of "Rs.50" ends an abbreviation and that of "$.50" is a decimal mark. Null if it may be either. */
+function withoutSigns(text: string): string | null {
+  const [leading = '', sign = '$'] = LEADING_SIGN.exec(text) ?? [];
+  const rest = text.slice(leading.length).replace(TRAILING_SIGN, '');
+  if (!rest.startsWith('.') || '$€£'.includes(sign)) return rest;
+  const isWord = sign.length > 1 && leading === sign;
+  return !isWord && /^\.\d\d?$/.test(rest) ? null : rest.slice(1).trim();
 }
 
 function refused(problem: AmountProblem): ParsedAmount {

@@ -30,7 +30,7 @@ export interface CollectionPlan extends Split {
   /** One collection to make for each; the chosen due's is first, and holds what goes to the fund. */
   readonly shares: readonly { readonly balance: OpenDue; readonly amount: number }[];
   readonly toOtherDues: number;
-  /** What the shop owes the same SR on other dues, dated up to the collection. */
+  /** What the shop owes the same SR on other dues, dated up to the collection; 0 with no excess. */
   readonly owedElsewhere: number;
 }
 
@@ -41,8 +41,7 @@ export function planCollection(
   { amount, date, spreadExcess }: { amount: number; date: Day; spreadExcess: boolean },
 ): CollectionPlan {
   const { id, shopId, srId } = balance.due;
-  const otherDues = book
-    .openDues({ shopId, srId })
+  const otherDues = (amount > balance.remaining ? book.openDues({ shopId, srId }) : [])
     .filter(({ due }) => due.id !== id && due.date <= date)
     .sort(oldestDueFirst);
 

@@ -6,7 +6,7 @@ import { type BookRecord, type Party, valuesOf } from '../records/schema';
 import { foldText } from '../text';
 
 const SEARCHED_FIELDS = ['name', 'owner', 'phone', 'note', 'reference', 'reason', 'allocationNo'];
-const PHONE_PUNCTUATION = /[\s\-–—+().]/g;
+const PHONE_PUNCTUATION = /[\s\-+().]/g;
 /** A number this long that ends what was typed is the same number with a country code. */
 const MIN_WHOLE_PHONE_DIGITS = 7;
 
@@ -31,12 +31,16 @@ export function partyMatcher(typed: string): (party: Party) => boolean {
   return (party) => {
     if (wanted === '' || searchTextOf(party).includes(wanted)) return true;
     if (!isNumber || !('phone' in party) || !party.phone) return false;
-    const phone = foldText(party.phone).replace(PHONE_PUNCTUATION, '');
-    const national = phone.replace(/^0/, '');
-    return (
-      phone.includes(digits) ||
-      (national.length >= MIN_WHOLE_PHONE_DIGITS && digits.endsWith(national))
-    );
+    return foldText(party.phone)
+      .replace(PHONE_PUNCTUATION, '')
+      .split(/[,;/]/)
+      .some((phone) => {
+        const national = phone.replace(/^0/, '');
+        return (
+          phone.includes(digits) ||
+          (national.length >= MIN_WHOLE_PHONE_DIGITS && digits.endsWith(national))
+        );
+      });
   };
 }
 

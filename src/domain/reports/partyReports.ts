@@ -102,15 +102,14 @@ export const rankingReport = (column: keyof typeof RANKED): Report => ({
 export const fundReport: Report = {
   hasSrFilters: true,
   table(book, { filter }) {
-    const { marketId, range, srId, teamId } = filter;
+    const { range, srId, teamId } = filter;
     const totalsOf = totalsByParty(book, filter, 'sr');
     const laterTotalsOf = totalsByParty(book, { range: after(range.to) }, 'sr');
     const rows = book.parties('sr').flatMap((sr) => {
       const { fundAdded, fund: fundChange } = totalsOf(sr);
       const fundHeld = book.fundOf(sr.id) - laterTotalsOf(sr).fund;
-      // A fund belongs to no market, so under one market only its movements earn an SR a row.
-      const isAskedFor =
-        !marketId && (!srId || sr.id === srId) && (!teamId || sr.teamId === teamId);
+      // What a fund holds belongs to no market.
+      const isAskedFor = (!srId || sr.id === srId) && (!teamId || sr.teamId === teamId);
       if (fundAdded === 0 && fundChange === 0 && !(isAskedFor && fundHeld > 0)) return [];
       return {
         ...partyCells(book, sr),

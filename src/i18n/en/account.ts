@@ -97,6 +97,8 @@ export const account = {
       'This phone lost the key to its copy of the book. That copy is set aside and the book is fetched again. Enter anew what had not synced.',
     valuesUnreadable:
       'Part of the book on this phone could not be read. It is set aside and fetched again. Check any entries that had not synced.',
+    valuesRecovered:
+      'Entries that could not be read before are back. If you entered any of them again, delete the double.',
   },
   review: {
     title: 'Needs review',
@@ -138,12 +140,15 @@ export const account = {
     title: 'Delete account',
     warning:
       'This deletes the account {{email}} and its whole book, from the cloud and from this phone.',
-    advice:
-      'Export the reports that you need first. Other phones stop syncing, and keep their copy until Rokor is removed from them.',
     submit: 'Delete account and book',
     question: 'Delete everything?',
     final: 'This cannot be undone.',
     done: 'The account is deleted',
+    removeCopy: 'Remove only this phone’s copy',
+    removeCopyWarning:
+      'Use this if the account is already deleted. Whatever has not synced from this phone is lost for good.',
+    advice:
+      'Export the reports that you need first. Other phones stop syncing, and keep their copy until it is removed on this screen.',
   },
   currency: {
     BDT: 'Bangladeshi taka',

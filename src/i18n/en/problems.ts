@@ -52,6 +52,7 @@ export const problems = {
     outcomeUnknown:
       'The server did not confirm the deletion. Try again: if the password is then refused, the account is gone.',
     unexpected: 'The sign-in service refused this ({{code}}). Try again later.',
+    amountDotAfterSign: 'The dot after the currency sign makes this unclear. Type only the number.',
   },
   caution: {
     title: 'Check before saving',

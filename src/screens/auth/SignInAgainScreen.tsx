@@ -1,12 +1,13 @@
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
+import { ChoiceBox, FieldFrame } from '../../components/fields/Field';
 import { Screen, ScrollBody } from '../../components/Screen';
 import { Text } from '../../components/Text';
 import { useAppDispatch, useAppSelector } from '../../hooks/useWorkspace';
 import type { ScreenProps } from '../../navigation/routes';
 import { selectAccount } from '../../store/sessionSlice';
 import { signIn } from '../../store/sessionThunks';
-import { EmailField, PasswordField, SubmitButton } from './accountFields';
+import { PasswordField, SubmitButton } from './accountFields';
 import { useAccountForm } from './useAccountForm';
 
 export function SignInAgainScreen({ navigation }: ScreenProps<'SignInAgain'>) {
@@ -27,7 +28,9 @@ export function SignInAgainScreen({ navigation }: ScreenProps<'SignInAgain'>) {
     >
       <ScrollBody>
         <Text color="quiet">{t('auth.againLead')}</Text>
-        <EmailField form={form} />
+        <FieldFrame label={t('auth.email')}>
+          <ChoiceBox label={t('auth.email')} title={form.typedEmail()} />
+        </FieldFrame>
         <PasswordField form={form} />
         <Button
           look="link"

@@ -12,7 +12,7 @@ import { EntryRow } from '../../components/lists/EntryRow';
 import { GroupedList } from '../../components/lists/GroupedList';
 import { Screen } from '../../components/Screen';
 import { Text } from '../../components/Text';
-import { Tile, TileRow } from '../../components/Tile';
+import { TileRow } from '../../components/Tile';
 import { CASH_KINDS, cashBookOf, cashSummaryOf } from '../../domain/queries/cashBook';
 import { DEPOSIT_METHODS } from '../../domain/records/schema';
 import { useFilter } from '../../hooks/useFilter';
@@ -109,17 +109,14 @@ export function CashScreen() {
       {text !== undefined && (
         <SearchField autoFocus hint={t('history.searchHint')} value={text} onChange={setText} />
       )}
-      <TileRow>
-        {DEPOSIT_METHODS.map((method) => (
-          <Tile
-            key={method}
-            title={t(`method.${method}`)}
-            amount={money(summary.byMethod[method])}
-            isChosen={shown === method}
-            onPress={() => setShown(shown === method ? null : method)}
-          />
-        ))}
-      </TileRow>
+      <TileRow
+        tiles={DEPOSIT_METHODS.map((method) => ({
+          title: t(`method.${method}`),
+          amount: money(summary.byMethod[method]),
+          isChosen: shown === method,
+          onPress: () => setShown(shown === method ? null : method),
+        }))}
+      />
     </>
   );
 

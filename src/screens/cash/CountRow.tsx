@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { IconButton } from '../../components/Button';
 import { FittedAmount } from '../../components/FittedAmount';
@@ -7,7 +8,6 @@ import { Text } from '../../components/Text';
 import { MAX_PIECES, OTHER_ROW, rowAmount } from '../../domain/money/cashCount';
 import { useWords } from '../../hooks/useWords';
 import { useDevice } from '../../hooks/useWorkspace';
-import { space } from '../../theme/tokens';
 import { type CashCounter, quantityIn } from './useCashCount';
 
 /** A longer subtotal would not fit beside the buttons on a small phone. */
@@ -16,6 +16,9 @@ const MAX_INLINE_LENGTH = 9;
 export function CountRow({ row, counter }: { row: string; counter: CashCounter }) {
   const { t, money, number } = useWords();
   const typed = counter.typed[row] ?? '';
+  // The sheet hands new props in a render late, and till then the input would undo each keystroke.
+  const [echo, setEcho] = useState({ of: typed, text: typed });
+  if (echo.of !== typed) setEcho({ of: typed, text: typed });
   const quantity = quantityIn(row, typed);
   const isOther = row === OTHER_ROW;
   const name = isOther ? t('counter.other') : money(Number(row));
@@ -27,8 +30,11 @@ export function CountRow({ row, counter }: { row: string; counter: CashCounter }
     <InputBox
       Input={useDevice().SheetTextInput}
       label={isOther ? name : t('counter.howMany', { value: name })}
-      value={typed}
-      onChangeText={(text) => counter.type(row, text)}
+      value={echo.text}
+      onChangeText={(text) => {
+        setEcho({ of: typed, text });
+        counter.type(row, text);
+      }}
       placeholder={number(0)}
       isInvalid={quantity === null}
       inputMode={isOther ? 'decimal' : 'numeric'}
@@ -36,7 +42,7 @@ export function CountRow({ row, counter }: { row: string; counter: CashCounter }
       selectTextOnFocus
       maxFontSizeMultiplier={1.2}
       variant="button"
-      style={isOther ? styles.amount : styles.pieces}
+      align={isOther ? 'right' : 'center'}
       boxStyle={isOther ? styles.amountBox : styles.piecesBox}
     />
   );
@@ -98,9 +104,7 @@ export function CountRow({ row, counter }: { row: string; counter: CashCounter }
 
 const styles = StyleSheet.create({
   row: { columnGap: 0 },
-  piecesBox: { width: 60, marginHorizontal: 2, paddingHorizontal: space.xs },
-  pieces: { textAlign: 'center' },
+  piecesBox: { width: 60, marginHorizontal: 2, paddingHorizontal: 6 },
   amountBox: { width: 160 },
-  amount: { textAlign: 'right' },
   subtotal: { flex: 1.15 },
 });

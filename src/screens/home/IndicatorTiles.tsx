@@ -1,5 +1,5 @@
 import { Stack } from '../../components/layout';
-import { Tile, TileRow } from '../../components/Tile';
+import { TileRow } from '../../components/Tile';
 import type { Figures } from '../../domain/queries/figures';
 import type { HistoryKind } from '../../domain/queries/history';
 import type { Day } from '../../domain/time/days';
@@ -33,17 +33,15 @@ export function IndicatorTiles({ figures, asOf, onOpen }: IndicatorTilesProps) {
   return (
     <Stack gap="sm">
       {TILE_ROWS.map((row) => (
-        <TileRow key={row[0]}>
-          {row.map((kind) => (
-            <Tile
-              key={kind}
-              title={t(`figure.${kind}`)}
-              amount={(kind === 'fund' ? signedMoney : money)(figures[kind])}
-              caption={captions[kind]}
-              onPress={() => onOpen(kind)}
-            />
-          ))}
-        </TileRow>
+        <TileRow
+          key={row[0]}
+          tiles={row.map((kind) => ({
+            title: t(`figure.${kind}`),
+            amount: (kind === 'fund' ? signedMoney : money)(figures[kind]),
+            caption: captions[kind],
+            onPress: () => onOpen(kind),
+          }))}
+        />
       ))}
     </Stack>
   );

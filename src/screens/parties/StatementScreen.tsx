@@ -71,13 +71,13 @@ export function StatementScreen({ route }: ScreenProps<'Statement'>) {
                   fill
                   isSmall
                   label={t('column.opening')}
-                  amount={money(column.opening)}
+                  amount={money(statement.opening)}
                 />
                 <HeroFigure
                   fill
                   isSmall
                   label={t('column.closing')}
-                  amount={money(column.closing)}
+                  amount={money(statement.closing)}
                 />
               </Inline>
             </HeroCard>

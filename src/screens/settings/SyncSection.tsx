@@ -14,6 +14,8 @@ import { useAppSelector, useWorkspace } from '../../hooks/useWorkspace';
 import { selectFailedMarks } from '../../store/syncSlice';
 import { useColors } from '../../theme/useTheme';
 
+/** iOS can leave a modal stuck if it is dismissed while it is still appearing. */
+const MIN_SPINNER_MS = 500;
 /** After this the spinner gives the screen back, and the sync goes on behind it. */
 const MAX_SPINNER_MS = 8000;
 /** More would share one cause, and make the screen slow to open. */
@@ -32,7 +34,10 @@ export function SyncSection() {
   async function syncNow() {
     setIsSpinning(true);
     const timer = setTimeout(() => setIsSpinning(false), MAX_SPINNER_MS);
-    const result = await workspace.open.scheduler.request({ retryFailed: true });
+    const [result] = await Promise.all([
+      workspace.open.scheduler.request({ retryFailed: true }),
+      new Promise((resume) => setTimeout(resume, MIN_SPINNER_MS)),
+    ]);
     clearTimeout(timer);
     setIsSpinning(false);
     showToast(t(`syncResult.${result}`), result === 'synced' ? 'good' : 'bad');

@@ -76,7 +76,7 @@ export function SettleRow({ balance: { due, remaining }, typed, onChange }: Sett
           selectTextOnFocus
           maxFontSizeMultiplier={1.2}
           variant={typed.length > MAX_NARROW_LENGTH ? 'tag' : isTicked ? 'strong' : 'body'}
-          style={styles.amount}
+          align="right"
           boxStyle={[styles.box, typed.length > MAX_NARROW_LENGTH && styles.wide]}
         />
       </Inline>
@@ -94,5 +94,4 @@ const styles = StyleSheet.create({
   tick: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: space.sm },
   box: { width: 96, paddingHorizontal: space.sm },
   wide: { width: 118, paddingHorizontal: space.xs },
-  amount: { textAlign: 'right' },
 });

@@ -32,15 +32,21 @@ export function SettleScreen({
 }: ScreenProps<'Settle'>) {
   const { t, money, typedMoney } = useWords();
   const book = useBook();
+  // Another phone may delete a ticked due, or give it to another SR.
+  const stillTheirs = <Amount,>(byDue: Record<string, Amount>) =>
+    Object.fromEntries(
+      Object.entries(byDue).filter(([id]) => book.balanceOf(id)?.due.srId === srId),
+    );
   const form = useCommandForm({
     schema,
     initial: { date: useToday(), withCash: false, amounts: {} },
-    command: (settlement) => settleWithSr({ ...settlement, srId }),
+    command: (settlement) =>
+      settleWithSr({ ...settlement, srId, amounts: stillTheirs(settlement.amounts) }),
     savedMessage: t('settle.saved'),
   });
   const { control } = form;
   const { onChange: setAmounts } = useField({ control, name: 'amounts' });
-  const amounts = useWatch({ control, name: 'amounts' });
+  const amounts = stillTheirs(useWatch({ control, name: 'amounts' }));
 
   // A ticked due stays in view even if another phone pays it meanwhile.
   const ticked = Object.keys(amounts).flatMap((dueId) => book.balanceOf(dueId) ?? []);
@@ -52,9 +58,7 @@ export function SettleScreen({
   const isAllTicked = ticked.length === dues.length;
 
   function setAmount(dueId: string, typed: string) {
-    const kept = Object.entries({ ...amounts, [dueId]: typed }).filter(
-      ([id, text]) => text.trim() && book.balanceOf(id),
-    );
+    const kept = Object.entries({ ...amounts, [dueId]: typed }).filter(([, text]) => text.trim());
     setAmounts(Object.fromEntries(kept));
   }
   const tickAll = () =>

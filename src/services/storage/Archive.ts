@@ -48,8 +48,24 @@ export class Archive {
     private readonly setAside: SetAside,
   ) {}
 
+  async compact(compaction: Compaction): Promise<void> {
+    const { journalEnd } = compaction;
+    const lastInUse = this.lastPageNumber;
+    const checkpoint = await this.switchPages(compaction).catch(async (error: unknown) => {
+      // On a nearly full phone, what a failed try wrote would take the room that saves need.
+      await this.vault.remove([`checkpoint/${journalEnd}`]);
+      const written = numbersOf(await this.vault.names(), 'page').filter(
+        (number) => number > lastInUse,
+      );
+      await this.vault.remove(written.map((number): ValueName => `page/${number}`));
+      throw error;
+    });
+    // The switch is made either way, and the next compaction removes whatever is left.
+    await this.removeSuperseded(checkpoint, journalEnd).catch(() => undefined);
+  }
+
   /** Rewrites the pages that hold touched records, then switches to them with a checkpoint. */
-  async compact({ journalEnd, bookmark, touched, current }: Compaction): Promise<void> {
+  private async switchPages({ journalEnd, bookmark, touched, current }: Compaction) {
     const touchedByPage = groupBy(touched, (record) => this.pageIndexOf(record));
     const runs = this.pages.map((page) => [page]);
     for (const [index, additions] of touchedByPage) {
@@ -66,7 +82,7 @@ export class Archive {
     };
     await this.vault.write(`checkpoint/${journalEnd}`, { ...checkpoint, tables: [] });
     this.pages = pages;
-    await this.removeSuperseded(checkpoint, journalEnd);
+    return checkpoint;
   }
 
   private pageIndexOf(record: BookRecord): number {

@@ -31,7 +31,7 @@ const allPending = (records: readonly BookRecord[]): Change => ({
 /** One account's book on this phone. Every change, local or pulled, goes to disk before memory. */
 export class BookStore {
   readonly book = new Book();
-  readonly damage: StorageDamage | null;
+  damage: StorageDamage | null;
   bookmark: Bookmark;
   private readonly archive: Archive;
   private readonly marks = new Map<string, PendingMark>();
@@ -48,7 +48,8 @@ export class BookStore {
     stored: StoredBook,
   ) {
     ({ archive: this.archive, damage: this.damage, journalEnd: this.journalEnd } = stored);
-    for (const change of [...stored.archived, ...stored.recent]) this.remember(change);
+    for (const page of stored.archived) this.remember(page);
+    for (const value of stored.recent) this.remember(this.mergedWithBook(value));
     this.journal = [...stored.recent];
     this.bookmark = stored.bookmark;
   }
@@ -100,7 +101,8 @@ export class BookStore {
   commit(plan: () => Partial<Change>): Promise<void> {
     return this.inTurn(async () => {
       await this.append({ records: [], marks: {}, ...plan() });
-      this.compactIfDue();
+      // A long pull would rewrite the same pages again and again, so compaction waits for its end.
+      if (!this.bookmark.pullUnfinished) this.compactIfDue();
     });
   }
 
@@ -150,9 +152,16 @@ export class BookStore {
     }
   }
 
+  /** A copy that was pulled while a page could not be read may be older than that page's. */
+  private mergedWithBook(value: Value<SyncNotes>): Value<SyncNotes> {
+    const isAllNew = value.tables.every(
+      ({ outline }) => outline.firstStamp > this.book.lastEntryStamp,
+    );
+    return isAllNew ? value : { ...value, tables: tablesOf(this.newsIn(recordsIn(value.tables))) };
+  }
+
   private compactIfDue(): void {
-    // A long pull would rewrite the same pages again and again, so compaction waits for its end.
-    if (this.compaction || this.bookmark.pullUnfinished) return;
+    if (this.compaction) return;
     const recordCount = sumOf(
       this.journal.flatMap(({ tables }) => tables),
       ({ outline }) => outline.size,
@@ -194,8 +203,12 @@ export class BookStore {
 
   /** Takes in what was recovered, then writes a checkpoint that says what is set aside. */
   private async repair(recovered: readonly Value<SyncNotes>[]): Promise<void> {
-    for (const { tables } of recovered)
-      await this.append(allPending(this.newsIn(recordsIn(tables))));
+    for (const { tables } of recovered) {
+      const records = this.newsIn(recordsIn(tables));
+      if (records.length > 0)
+        this.damage ??= { cause: 'valuesRecovered', valueCount: recovered.length };
+      await this.append(allPending(records));
+    }
     await this.append({ records: [], marks: {}, bookmark: this.bookmark });
     await this.compact();
   }

@@ -1,3 +1,4 @@
+import { takeTurns } from '../turns';
 import { type Cipher, type Disk, OpenError, type StorageServices } from './types';
 import { decodeValue, encodeValue, type Value } from './valueFormat';
 
@@ -17,6 +18,8 @@ export function numbersOf(names: readonly ValueName[], kind: ValueKind): number[
 
 /** One account's encrypted values, by name. */
 export class Vault {
+  private readonly alone = takeTurns();
+
   private constructor(
     private readonly disk: Disk,
     private readonly cipher: Cipher,
@@ -58,9 +61,13 @@ export class Vault {
   /** Null if the value is missing, or cannot be read or decrypted. */
   async read<Notes>(name: ValueName): Promise<Value<Notes> | null> {
     const key = this.prefix + name;
-    const bytes = await this.disk
-      .getItem(key)
-      .then((sealed) => (sealed === null ? null : this.cipher.open(sealed, key)))
+    const attempt = async () => {
+      const sealed = await this.disk.getItem(key);
+      return sealed === null ? null : this.cipher.open(sealed, key);
+    };
+    // On Android one bad value fails every read made with it, so each gets a second try alone.
+    const bytes = await attempt()
+      .catch(() => this.alone(attempt))
       .catch(() => null);
     return bytes && decodeValue<Notes>(bytes);
   }

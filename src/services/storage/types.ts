@@ -45,9 +45,9 @@ export interface PendingMark {
   readonly failure: string | null;
 }
 
-/** What could not be read on opening. It is set aside, and the cloud's copy is pulled again. */
+/** What could not be read on opening and is set aside, or was set aside and has come back. */
 export interface StorageDamage {
-  readonly cause: 'keyLost' | 'valuesUnreadable';
+  readonly cause: 'keyLost' | 'valuesUnreadable' | 'valuesRecovered';
   readonly valueCount: number;
 }
 

@@ -1,4 +1,5 @@
 import { RECORD_TYPES, type RecordType } from '../../domain/records/schema';
+import { mergeRecords } from '../../domain/records/stamps';
 import type { BookStore } from '../storage/BookStore';
 import { type Bookmark, placeIn, type Reading, type TypeBookmark } from './bookmark';
 import type { Cloud, PulledPage, Pulse } from './cloud';
@@ -31,12 +32,24 @@ async function pullPage(store: BookStore, cloud: Cloud, type: RecordType, readin
     : { ...lastPass, pass: { ...pass, after: page.last } };
   await store.commit(() => ({
     records: store.newsIn(page.records),
+    marks: marksForUnsentEdits(store, page),
     bookmark: {
       ...withInvalid(store.bookmark, type, page),
       types: { ...store.bookmark.types, [type]: place },
       pullUnfinished: true,
     },
   }));
+}
+
+/** An edit can outlive its pending mark if the value that held the mark could not be read. */
+function marksForUnsentEdits(store: BookStore, { records }: PulledPage) {
+  const behind = records.filter((theirs) => {
+    const ours = store.book.stored(theirs.id, theirs);
+    return (
+      ours?.type === theirs.type && !store.markOf(ours.id) && mergeRecords(theirs, ours) !== theirs
+    );
+  });
+  return Object.fromEntries(behind.map(({ id }) => [id, 'pending' as const]));
 }
 
 function withInvalid(bookmark: Bookmark, type: RecordType, { records, invalidIds }: PulledPage) {
