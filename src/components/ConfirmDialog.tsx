@@ -1,6 +1,7 @@
 import { createContext, type ReactNode, useCallback, useContext, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, Modal, ScrollView, View } from 'react-native';
+import { useIsFresh } from '../hooks/useIsFresh';
 import { radius, space } from '../theme/tokens';
 import { themedStyles } from '../theme/useTheme';
 import { Button } from './Button';
@@ -50,6 +51,7 @@ function ConfirmDialog({
 }: OpenQuestion) {
   const { t } = useTranslation();
   const styles = useStyles();
+  const isFresh = useIsFresh();
   const dismissLabel = cancelLabel ?? t(confirmLabel ? 'common.cancel' : 'common.ok');
   return (
     <Dialog title={title} onDismiss={() => answer(false)}>
@@ -70,6 +72,7 @@ function ConfirmDialog({
             fill
             look={isDestructive ? 'destructive' : 'main'}
             label={confirmLabel}
+            isInert={isFresh}
             onPress={() => answer(true)}
           />
         ) : null}

@@ -7,7 +7,12 @@ import { Screen, ScrollBody } from './Screen';
 import { Text } from './Text';
 
 interface FormFooterProps {
-  readonly form: { readonly failure?: string; readonly hasFieldErrors: boolean; save(): void };
+  readonly form: {
+    readonly failure?: string;
+    readonly hasFieldErrors: boolean;
+    readonly isInert: boolean;
+    save(): void;
+  };
   readonly saveLabel?: string;
   onSaveAndNext?(): void;
 }
@@ -25,9 +30,20 @@ export function FormFooter({ form, saveLabel, onSaveAndNext }: FormFooterProps) 
       )}
       <Inline stretch>
         {onSaveAndNext && (
-          <Button fill look="outline" label={t('form.saveAndNext')} onPress={onSaveAndNext} />
+          <Button
+            fill
+            look="outline"
+            label={t('form.saveAndNext')}
+            isInert={form.isInert}
+            onPress={onSaveAndNext}
+          />
         )}
-        <Button fill label={saveLabel ?? t('form.save')} onPress={form.save} />
+        <Button
+          fill
+          label={saveLabel ?? t('form.save')}
+          isInert={form.isInert}
+          onPress={form.save}
+        />
       </Inline>
     </>
   );

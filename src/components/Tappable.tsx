@@ -10,6 +10,8 @@ export interface TappableProps {
   readonly isOn?: boolean;
   readonly isExpanded?: boolean;
   readonly disabled?: boolean;
+  /** Takes no presses for a moment, without looking disabled. */
+  readonly isInert?: boolean;
   readonly style?: StyleProp<ViewStyle>;
   readonly children: ReactNode;
 }
@@ -22,6 +24,7 @@ export function Tappable({
   isOn,
   isExpanded,
   disabled,
+  isInert,
   style,
   children,
 }: TappableProps) {
@@ -32,7 +35,7 @@ export function Tappable({
       aria-checked={role === 'tab' ? undefined : isOn}
       aria-selected={role === 'tab' ? isOn : undefined}
       aria-expanded={isExpanded}
-      disabled={disabled}
+      disabled={disabled || isInert}
       onPress={() => onPress()}
       style={({ pressed }) => [
         styles.target,

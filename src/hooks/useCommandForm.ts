@@ -1,6 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useNavigation } from '@react-navigation/native';
-import { useEffect, useRef } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import {
   type DefaultValues,
   type FieldValues,
@@ -13,6 +13,7 @@ import type * as z from 'zod/mini';
 import { showToast } from '../components/AppToast';
 import type { Command } from '../domain/commands/command';
 import { useSave } from './useCommands';
+import { useIsFresh } from './useIsFresh';
 import { useLeaveGuard } from './useLeaveGuard';
 import { useOneAtATime } from './useOneAtATime';
 
@@ -24,7 +25,7 @@ export interface CommandFormOptions<Typed, Values> {
   readonly initial: NoInfer<Typed>;
   /** `changes` holds only what the person changed, so that an edit leaves another phone's alone. */
   command(values: Values, changes: Partial<Values>): Command;
-  readonly savedMessage: string;
+  savedMessage(values: Values): string;
   /** Goes back unless given. */
   onSaved?(values: Values): void;
 }
@@ -39,12 +40,14 @@ export function useCommandForm<Typed extends FieldValues, Values extends FieldVa
 }: CommandFormOptions<Typed, Values>) {
   const navigation = useNavigation();
   const saveCommand = useSave();
-  const { run } = useOneAtATime();
+  const { run, isBusy } = useOneAtATime();
   const form = useForm<Typed, unknown, Values>({
     resolver: zodResolver(schema),
     defaultValues: initial as DefaultValues<Typed>,
   });
   const { dirtyFields, isDirty, isSubmitted, errors } = form.formState;
+  const [savedCount, setSavedCount] = useState(0);
+  const isInert = useIsFresh(savedCount) && !isDirty;
   const guard = useLeaveGuard(isDirty);
 
   // A form left open overnight moves to the new day, unless another date was picked.
@@ -71,7 +74,7 @@ export function useCommandForm<Typed extends FieldValues, Values extends FieldVa
           message,
         });
       } else if (result.status === 'saved') {
-        showToast(savedMessage);
+        showToast(savedMessage(values));
         return true;
       }
       return false;
@@ -90,6 +93,9 @@ export function useCommandForm<Typed extends FieldValues, Values extends FieldVa
     control: form.control,
     failure: errors.root?.message,
     hasFieldErrors: Object.keys(errors).some((name) => name !== 'root'),
+    isInert,
+    /** From the press on Save until the form is cleared or gone. */
+    isSaving: isBusy || guard.isReleased(),
     allowLeaving: guard.release,
     /** Fills a field in as if the person had. */
     fill: <Name extends Path<Typed>>(name: Name, value: PathValue<Typed, Name>) =>
@@ -103,6 +109,9 @@ export function useCommandForm<Typed extends FieldValues, Values extends FieldVa
       }),
     /** Saves, and stays on the form with these fields set afresh. */
     saveAndNext: (cleared: Partial<Typed>) =>
-      submit(() => form.reset({ ...form.getValues(), ...cleared })),
+      submit(() => {
+        form.reset({ ...form.getValues(), ...cleared });
+        setSavedCount(savedCount + 1);
+      }),
   };
 }

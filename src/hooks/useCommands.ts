@@ -1,38 +1,18 @@
 import { useNavigation } from '@react-navigation/native';
 import { type Question, useConfirm } from '../components/ConfirmDialog';
 import { showToast } from '../components/AppToast';
-import type { Book } from '../domain/book/Book';
-import type { Caution, Command } from '../domain/commands/command';
+import type { Command } from '../domain/commands/command';
 import { deleteRecord } from '../domain/commands/deleteRecord';
 import { runCommand } from '../store/runCommand';
+import { cautionText } from './cautionText';
 import { useOneAtATime } from './useOneAtATime';
-import { useWords, type Words } from './useWords';
+import { useWords } from './useWords';
 import { useAppDispatch, useWorkspace } from './useWorkspace';
 
 type SaveResult =
   | { readonly status: 'saved'; readonly id: string }
   | { readonly status: 'declined' }
   | { readonly status: 'failed'; readonly message: string; readonly field?: string };
-
-function cautionText(caution: Caution, book: Book, { t, money, shortDay }: Words): string {
-  if (caution.kind === 'cashBelowZero') {
-    return t('caution.cashBelowZero', {
-      market: book.nameOf(caution.marketId),
-      amount: money(caution.cashInHand),
-    });
-  }
-  const date = shortDay(caution.date);
-  if (caution.kind === 'duplicateAllocation') {
-    return t('caution.duplicateAllocation', { team: book.nameOf(caution.teamId), date });
-  }
-  const rise = caution.after.appliedToDue - caution.before.appliedToDue;
-  return t(`caution.${caution.source}.${rise > 0 ? 'more' : 'less'}`, {
-    amount: money(Math.abs(rise)),
-    shop: book.nameOf(caution.shopId),
-    sr: book.nameOf(caution.srId),
-    date,
-  });
-}
 
 /** Saves a command, asking first if it has cautions or a question is given. */
 export function useSave() {
@@ -102,12 +82,12 @@ export function useDelete() {
   const navigation = useNavigation();
   const { t } = useWords();
 
-  return (id: string, title: string, onDone = () => navigation.goBack()) =>
+  return (id: string, { title, lines = [] }: Question, onDone = () => navigation.goBack()) =>
     act({
       command: deleteRecord(id),
       question: {
         title,
-        lines: [t('common.deleteEverywhere')],
+        lines: [t('common.deleteEverywhere'), ...lines],
         confirmLabel: t('common.delete'),
         isDestructive: true,
       },

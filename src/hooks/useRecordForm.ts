@@ -1,6 +1,7 @@
 import type { FieldValues } from 'react-hook-form';
 import type { Command } from '../domain/commands/command';
 import { type EntryType, fieldsOf, type PartyType, valuesOf } from '../domain/records/schema';
+import { dotted } from '../i18n/formats';
 import { type CommandFormOptions, useCommandForm } from './useCommandForm';
 import { useWords } from './useWords';
 import { useBook } from './useWorkspace';
@@ -24,8 +25,9 @@ export function useRecordForm<Typed extends FieldValues, Values extends FieldVal
   edit,
   ...options
 }: RecordFormOptions<Typed, Values>) {
-  const { t, typedMoney } = useWords();
-  const record = useBook().find(type, id);
+  const { t, money, typedMoney } = useWords();
+  const book = useBook();
+  const record = book.find(type, id);
   const initial: FieldValues = { ...options.initial };
   for (const [name, { kind }] of fieldsOf(type)) {
     if (!record || !(name in initial)) continue;
@@ -38,7 +40,8 @@ export function useRecordForm<Typed extends FieldValues, Values extends FieldVal
     ...options,
     initial: initial as Typed,
     command: (values, changes) => (id ? edit(id, changes) : add(values)),
-    savedMessage: t(`saved.${type}`),
+    savedMessage: ({ amount, value = amount, shopId, marketId }: FieldValues) =>
+      dotted(t(`saved.${type}`), value && money(value), book.nameOf(shopId ?? marketId)),
   });
   return { ...form, title: t(id ? `edit.${type}` : `add.${type}`) };
 }

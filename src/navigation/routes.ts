@@ -1,6 +1,7 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import type { HistoryKind } from '../domain/queries/history';
+import type { CashCount } from '../domain/records/fields';
 import type { EntryType, PartyType } from '../domain/records/schema';
 import type { ReportName } from '../domain/reports/catalogue';
 import type { FilterChoice } from '../hooks/useFilter';
@@ -30,7 +31,7 @@ export type Routes = {
   DueForm: FormParams<Parties>;
   CollectionForm: FormParams<Parties & { dueId: string }>;
   CashReceiptForm: FormParams<{ srId: string }>;
-  DepositForm: FormParams;
+  DepositForm: FormParams<{ denominations: CashCount }>;
   GoodsForm: FormParams;
   ReturnForm: FormParams<Parties>;
   TransferForm: FormParams;

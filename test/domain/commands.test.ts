@@ -63,9 +63,7 @@ test('deleting a collection names the credit that it takes back, and changes not
       { id: 'c1', deleted: true },
       { id: 'k1', deleted: true },
     ],
-    cautions: [
-      { source: 'fund', shopId: 's2', before: { appliedToDue: 5000 }, after: { appliedToDue: 0 } },
-    ],
+    cautions: [{ kind: 'fundPaysLess', partyId: 's2', amount: 5000 }],
   });
   expect([book.balanceOf('d1').paid, book.balanceOf('d2').paid]).toEqual([30_000, 5000]);
 });
@@ -76,7 +74,7 @@ test('lowering a collection cuts the credit that its excess paid for', () => {
       { id: 'c1', appliedToDue: 30_000, toFund: 2000 },
       { id: 'k1', amount: 2000, appliedToDue: 2000 },
     ],
-    cautions: [{ source: 'fund' }],
+    cautions: [{ kind: 'fundPaysLess', amount: 3000 }],
   });
 });
 
@@ -141,7 +139,7 @@ test('an allocation number that its team already has is a caution, however it is
     { ...goods('AL 12'), id: 'g1' },
   ]);
   expect(book.preview(goods(' al  ১২')).cautions).toEqual([
-    { kind: 'duplicateAllocation', teamId: 't1', date: TODAY },
+    { kind: 'duplicateAllocation', partyId: 't1', date: TODAY },
   ]);
   expect(book.preview(goods('AL 12', 't2')).cautions).toEqual([]);
   expect(book.preview({ do: 'edit', id: 'g1', allocationNo: 'al 12' }).cautions).toEqual([]);
@@ -158,12 +156,12 @@ test('a deposit beyond the cash in hand, now or on its own day, is a caution', (
   });
   const book = new TestBook([{ do: 'cash', sr: 'a', market: 'north', amount: '100' }]);
   expect(book.preview(deposit('150')).cautions).toMatchObject([
-    { kind: 'cashBelowZero', cashInHand: -5000 },
+    { kind: 'cashBelowZero', amount: -5000 },
   ]);
-  expect(book.preview(deposit('40', '2026-07-14')).cautions).toMatchObject([{ cashInHand: -4000 }]);
+  expect(book.preview(deposit('40', '2026-07-14')).cautions).toMatchObject([{ amount: -4000 }]);
   expect(book.run(deposit('100')).cautions).toEqual([]);
   expect(book.preview({ do: 'edit', id: 'p1', amount: '101' }).cautions).toMatchObject([
-    { cashInHand: -100 },
+    { amount: -100 },
   ]);
 });
 
@@ -214,5 +212,27 @@ test('a backdated deposit that overdraws only a day in between is a caution too'
     date: `2026-07-0${day}`,
   });
   const book = new TestBook([on(1, 'cash'), on(3, 'deposit'), on(5, 'cash')]);
-  expect(book.preview(on(2, 'deposit')).cautions).toMatchObject([{ cashInHand: -10_000 }]);
+  expect(book.preview(on(2, 'deposit')).cautions).toMatchObject([{ amount: -10_000 }]);
+});
+
+test.each([
+  [{ do: 'shop', name: ' S1', market: 'north' }, [{ kind: 'duplicateName', partyId: 's1' }]],
+  [{ do: 'shop', name: 's1', market: 'south' }, []],
+  [{ do: 'edit', id: 'b', name: 'A' }, [{ kind: 'duplicateName' }]],
+  [{ do: 'edit', id: 'b', name: 'B' }, []],
+  [{ do: 'collect', due: 'd1', amount: '1000' }, [{ kind: 'largeExcess', amount: 94_000 }]],
+  [{ do: 'archive', id: 'south' }, [{ kind: 'marketHoldsCash', amount: 700 }]],
+  [
+    { do: 'deposit', market: 'north', method: 'bank', amount: '47' },
+    [{ kind: 'cashBelowZero' }, { kind: 'cashElsewhere', amount: 700 }],
+  ],
+  [{ do: 'delete', id: 'new-1' }, [{ kind: 'cashStays', amount: 4000 }]],
+  [{ do: 'edit', id: 'new-1', amount: '30' }, [{ kind: 'cashStays' }]],
+])('%j has the cautions %j', (step, cautions) => {
+  const book = new TestBook([
+    due('d1', '100'),
+    settleWithSr({ srId: 'a', date: TODAY, amounts: { d1: 4000 }, withCash: true }),
+    { do: 'cash', sr: 'b', market: 'south', amount: '7' },
+  ]);
+  expect(book.preview(step).cautions).toMatchObject(cautions);
 });

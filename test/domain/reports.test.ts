@@ -34,10 +34,13 @@ const trade = new TestBook([
   { do: 'transfer', from: 'north', to: 'south', amount: '70', date: july(3) },
 ]);
 
-function csvFor(name, { book = trade, period = '2026-07', breakdown, ...filter } = {}) {
+function csvFor(
+  name,
+  { book = trade, period = '2026-07', today = TODAY, breakdown, ...filter } = {},
+) {
   const table = REPORTS[name].table(book, {
     filter: { marketId: null, range: rangeNamed(period), ...filter },
-    today: TODAY,
+    today,
     breakdown,
   });
   return csvOf(table, {
@@ -63,12 +66,12 @@ test.each(
       's2|north|0.00|300.00|300.00|0.00|0|',
     ],
     duesAndCollections: [
-      'Date|Entry|Shop|SR|Market|Assigned|Due collections|Paid|SR Fund|Note',
+      'Date|Entry|Shop|SR|Market|Assigned|Due collections|Paid|Fund change|Note',
       '2026-07-03|Collection|s1|a|north||100.50|100.50|0.00|',
       '2026-07-03|Due|s3|b|south|300.00||||',
       '2026-07-03|Credit applied|s1|a|north|||20.00|-20.00|',
       '2026-07-03|Due|s1|a|north|20.00||||',
-      '2026-07-01|Collection|s2|a|north||350.00|300.00|50.00|',
+      '2026-07-01|Collection|s2|a|north||350.00|300.00|50.00|Bill 7',
       '2026-07-01|Due|s2|a|north|300.00||||Bill 7',
     ],
     deposits: [
@@ -81,7 +84,7 @@ test.each(
       '2026-07-03|s3|a|south|90.00|',
       '2026-07-03|s1|a|north|40.00|Expired',
     ],
-    srFund: ['SR|Team|Added|Used|SR Fund|Held', 'a|t1|50.00|20.00|30.00|30.00'],
+    srFund: ['SR|Team|Added|Used|Fund change|Held', 'a|t1|50.00|20.00|30.00|30.00'],
     cashFlow: [
       'Date|Opening|Cash in|Bank|Mobile|Cash|Deposited|Closing|Transfers in|Transfers out',
       '2026-07-03|1350.00|0.00|800.00|50.00|0.00|850.00|500.00|70.00|70.00',
@@ -102,7 +105,7 @@ test.each(
     ],
   }),
 )('the rows of %s', (name, rows) => {
-  expect(rowsOf(name)).toEqual(rows);
+  expect(rowsOf(name, name === 'trends' ? { today: july(3) } : {})).toEqual(rows);
 });
 
 test.each([

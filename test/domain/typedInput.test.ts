@@ -53,6 +53,7 @@ test.each([
   ['+880 1700-000111', true],
   ['(01700) 000', true],
   ['01700-000222', false],
+  ['pharmacy karim', true],
   ['Station', false],
 ])('a search for %j finds the shop: %s', (typed, isFound) => {
   const book = new TestBook([

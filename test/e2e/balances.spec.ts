@@ -52,7 +52,7 @@ test('a statement and a receipt go out as text', async ({ phone }) => {
   await expect
     .poll(() => app.clipboard())
     .toBe(
-      's1\nReceipt · 10 Jul 2026\n\nReceived: ৳200\nSR: a\nDue: 1 Apr 2026 · Bill 1 · ৳500\n\nTotal outstanding on 15 Jul 2026: ৳400',
+      's1\nReceipt · 10 Jul 2026 · a\n\nReceived: ৳200\nDue · 1 Apr 2026 · Bill 1: ৳200\n\nTotal outstanding on 15 Jul 2026: ৳400',
     );
 });
 

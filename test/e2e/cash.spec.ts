@@ -64,6 +64,8 @@ test('Count compares the bag with the cash in hand of all markets', async ({ pho
     await app.fill({ 'Number of ৳500': notes });
     await app.expectText(verdict);
   }
+  await app.tap('Deposit this');
+  await expect(app.field('Amount')).toHaveValue('4,500');
 });
 
 test('a deposit offers the cash in hand, and more than that is confirmed', async ({ phone }) => {
@@ -71,7 +73,7 @@ test('a deposit offers the cash in hand, and more than that is confirmed', async
   await app.go('Cash', 'Deposit', 'Save');
   await app.expectText('Choose one from the list');
   await app.choose('Market', 'north');
-  await app.tap('All cash in hand: ৳4,400');
+  await app.tap('In hand in north: ৳4,400');
   await expect(app.field('Amount')).toHaveValue('4,400');
   await app.fill({ Amount: '5000' });
   await app.save('This takes the cash in hand of north to −৳600');

@@ -54,7 +54,9 @@ test('Acceptance 2: a partial collection leaves the rest outstanding', async ({ 
   await app.tap('Collect');
   await app.fill({ Amount: '200' });
   await app.save();
-  await expect(app.find('15 Jul · a, ৳200 paid of ৳500, ৳300, Partial, Pending')).toBeVisible();
+  await expect(
+    app.find('15 Jul · a, ৳200 paid of ৳500, ৳300, Partial, Sync pending'),
+  ).toBeVisible();
   await expectLastingTiles(app, {
     'Outstanding Due': '৳300',
     'Assigned Due': '৳500',
@@ -192,4 +194,20 @@ test('the app opens while Firebase takes requests and never answers', async ({ p
   await blockFirebase(app, () => undefined);
   await app.page.reload();
   await app.expectFigures({ 'Outstanding Due': '৳300' });
+});
+
+test('a double tap on Collect does not reach the Save button that opens under it', async ({
+  phone,
+}) => {
+  const app = await offlineAfter(phone, PARTLY_PAID);
+  await app.go('Shops', 's1', '15 Jul · a');
+  const { x, y, width } = await app.find('Collect').boundingBox();
+  await app.page.clock.pauseAt(new Date(await app.page.evaluate(() => Date.now() + 5000)));
+  for (let tap = 0; tap < 2; tap++) {
+    await app.page.mouse.click(x + width - 30, y + 20);
+    await app.page.clock.runFor(200);
+    await expect(app.find('Save ৳300')).toBeVisible();
+  }
+  await app.page.clock.resume();
+  await expectLastingTiles(app, { 'Outstanding Due': '৳300' });
 });

@@ -64,7 +64,7 @@ test('a refused record is marked and explained, and Sync now sends it again', as
     route.continue({ postData: route.request().postData()?.replace('"77700"', '"0"') }),
   );
   await takeCash(app, '777');
-  await expect(app.find('a, Cash from SR, ৳777, 15 Jul, Failed')).toBeVisible();
+  await expect(app.find('a, Cash from SR, ৳777, 15 Jul, Sync failed')).toBeVisible();
   await app.tap('1 failed');
   await app.expectText('The server refused this record (permission-denied)');
 
@@ -84,7 +84,8 @@ test('with the session lost, entry goes on, and signing in resumes sync', async 
 
   await admin().auth.updateUser(account.uid, { disabled: false });
   await app.tap('Sign in');
-  await app.signIn(account, 'Sign in and sync');
+  await app.fill({ Password: account.password });
+  await app.tap('Sign in and sync');
   await app.synced();
 });
 

@@ -63,7 +63,7 @@ test('a working day offline, then the month’s end on a second phone', async ({
     await app.tap('Cash handed over', 'switch');
     await app.save();
 
-    await app.go('Cash', 'Deposit', 'All cash in hand: ৳5,000');
+    await app.go('Cash', 'Deposit', 'In hand in North Zone: ৳5,000');
     await app.save();
   });
 

@@ -9,6 +9,6 @@ export function useSyncMark(id: string): Status | undefined {
   const failure = useAppSelector((state) => selectMarksById(state).get(id)?.failure);
   if (failure === undefined) return undefined;
   return failure === null
-    ? { text: t('sync.pending'), tone: 'attention' }
+    ? { text: t('sync.pending'), tone: 'quiet' }
     : { text: t('sync.failed'), tone: 'bad' };
 }

@@ -51,7 +51,9 @@ function cautionIfOverdrawn(draft: Draft, deposit: Deposit, before?: Deposit): v
     const increase = takenBy(deposit, day) - takenBy(before, day);
     const left = cashInHand(draft.book, marketId, day) - increase;
     if (increase > 0 && left < 0) {
-      draft.cautions.push({ kind: 'cashBelowZero', marketId, cashInHand: left });
+      const elsewhere = cashInHand(draft.book, null, day) - left - increase;
+      draft.cautions.push({ kind: 'cashBelowZero', partyId: marketId, amount: left });
+      if (elsewhere > 0) draft.cautions.push({ kind: 'cashElsewhere', amount: elsewhere });
       return;
     }
   }

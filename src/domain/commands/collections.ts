@@ -2,6 +2,7 @@ import type { DueBalance } from '../book/entries';
 import { groupBy, sumOf } from '../lists';
 import { planCollection, splitAmount } from '../queries/collectionPlan';
 import type { OpenDue } from '../queries/outstanding';
+import { savedTogether } from '../queries/savedTogether';
 import type { Collection } from '../records/schema';
 import type { Day } from '../time/days';
 import type { Command } from './command';
@@ -38,7 +39,23 @@ export function createCollection(
     date,
   });
   if (source === 'cash' && date < due.date) refuse('collectionBeforeDue', 'date', due.date);
+  if (split.toFund > due.amount)
+    draft.cautions.push({ kind: 'largeExcess', amount: split.toFund, partyId: shopId, srId });
   return created;
+}
+
+/** A settlement's cash receipt is an entry of its own, which a change to a collection leaves alone. */
+export function cautionIfCashStays(draft: Draft, id: string): void {
+  const payment = draft.book.entry(id);
+  if (payment?.type !== 'collection') return;
+  const receipt = savedTogether(draft.book, payment).find((entry) => entry.type === 'cashReceipt');
+  if (receipt)
+    draft.cautions.push({
+      kind: 'cashStays',
+      amount: receipt.amount,
+      date: receipt.date,
+      srId: receipt.srId,
+    });
 }
 
 /** With `spreadExcess`, what exceeds the due goes to the shop's other dues before the SR Fund. */
@@ -69,7 +86,10 @@ export const editCollection =
     if (edited.date !== record.date && edited.date < due.date) {
       refuse('collectionBeforeDue', 'date', due.date);
     }
-    if (edited.amount !== record.amount) settleMoved(draft, due);
+    if (edited.amount !== record.amount) {
+      settleMoved(draft, due);
+      cautionIfCashStays(draft, id);
+    }
     return id;
   };
 

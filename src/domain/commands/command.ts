@@ -1,5 +1,4 @@
 import type { Book } from '../book/Book';
-import type { Split } from '../book/entries';
 import type { FieldProblem } from '../records/fields';
 import type { BookRecord, Collection } from '../records/schema';
 import type { Editor } from '../records/stamps';
@@ -38,18 +37,22 @@ export interface Refusal {
 }
 
 /** Something that a person must confirm before the change is saved. */
-export type Caution =
-  | {
-      readonly kind: 'paymentMoves';
-      readonly source: Collection['source'];
-      readonly shopId: string;
-      readonly srId: string;
-      readonly date: Day;
-      readonly before: Split;
-      readonly after: Split;
-    }
-  | { readonly kind: 'duplicateAllocation'; readonly teamId: string; readonly date: Day }
-  | { readonly kind: 'cashBelowZero'; readonly marketId: string; readonly cashInHand: number };
+export interface Caution {
+  readonly kind:
+    | `${Collection['source']}Pays${'More' | 'Less'}`
+    | 'cashStays'
+    | 'largeExcess'
+    | 'duplicateAllocation'
+    | 'duplicateName'
+    | 'cashBelowZero'
+    | 'cashElsewhere'
+    | 'marketHoldsCash';
+  /** The rest is what its message names. */
+  readonly amount?: number;
+  readonly date?: Day;
+  readonly partyId?: string;
+  readonly srId?: string;
+}
 
 /** One action. It reads the book and writes only to the draft; it returns its main record's id. */
 export type Command = (draft: Draft) => string;

@@ -1,3 +1,4 @@
+import { cautionIfCashStays } from './collections';
 import type { Command } from './command';
 import { refuse } from './Draft';
 import { settleMoved } from './settleMoved';
@@ -14,5 +15,6 @@ export const deleteRecord =
     draft.remove(record);
     const entry = book.entry(id);
     if (entry?.type === 'collection') settleMoved(draft, entry.due);
+    cautionIfCashStays(draft, id);
     return id;
   };

@@ -32,7 +32,7 @@ function cautionIfDuplicate(draft: Draft, { id, teamId, allocationNo }: GoodsRec
   const twin = draft.book
     .goodsNumbered(allocationNo)
     .find((other) => other.teamId === teamId && other.id !== id);
-  if (twin) draft.cautions.push({ kind: 'duplicateAllocation', teamId, date: twin.date });
+  if (twin) draft.cautions.push({ kind: 'duplicateAllocation', partyId: teamId, date: twin.date });
 }
 
 export const addReturn =

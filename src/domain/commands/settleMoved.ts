@@ -1,11 +1,8 @@
-import type { Payment, Split } from '../book/entries';
 import type { Due } from '../records/schema';
 import type { Draft } from './Draft';
 
-const splitOf = ({ appliedToDue, toFund }: Payment): Split => ({ appliedToDue, toFund });
-
 /**
- * Replays the draft's edits to a due, and settles each collection whose split they move: its new
+ * Replays the draft's edits to a due, and settles each collection whose split they move: the new
  * split is stored, a credit is cut to what was applied, and a credit cut to nothing is deleted.
  */
 export function settleMoved(draft: Draft, { id: dueId, srId }: Due): void {
@@ -16,26 +13,20 @@ export function settleMoved(draft: Draft, { id: dueId, srId }: Due): void {
   const paymentsBefore = new Map(
     book.paymentsOf(srId, since).map((payment) => [payment.id, payment]),
   );
-  const moves = book
-    .trial(edits, () => book.paymentsOf(srId, since))
-    .flatMap((payment) => {
-      const { record, shopId, date } = payment;
-      const [before, after] = [
-        splitOf(paymentsBefore.get(payment.id) ?? payment),
-        splitOf(payment),
-      ];
-      const isSame = before.appliedToDue === after.appliedToDue && before.toFund === after.toFund;
-      return isSame ? [] : { record, shopId, date, before, after };
-    });
 
-  for (const { record, ...move } of moves) {
-    const { source } = record;
-    const { appliedToDue } = move.after;
-    if (source === 'cash') draft.edit(record, move.after);
-    else if (appliedToDue > 0) draft.edit(record, { ...move.after, amount: appliedToDue });
+  for (const payment of book.trial(edits, () => book.paymentsOf(srId, since))) {
+    const { record, source, shopId, date, appliedToDue, toFund } = payment;
+    const before = paymentsBefore.get(payment.id) ?? payment;
+    const rise = appliedToDue - before.appliedToDue;
+    if (rise === 0 && toFund === before.toFund) continue;
+
+    if (source === 'cash') draft.edit(record, { appliedToDue, toFund });
+    else if (appliedToDue > 0) draft.edit(record, { appliedToDue, amount: appliedToDue });
     else draft.remove(record);
+
     // The edited collection's own split is on its form already.
-    if (!edits.includes(record))
-      draft.cautions.push({ kind: 'paymentMoves', source, srId, ...move });
+    if (edits.includes(record)) continue;
+    const kind = `${source}Pays${rise > 0 ? 'More' : 'Less'}` as const;
+    draft.cautions.push({ kind, amount: Math.abs(rise), date, partyId: shopId, srId });
   }
 }

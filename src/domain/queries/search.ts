@@ -23,13 +23,24 @@ function searchTextOf(record: BookRecord): string {
   return folded;
 }
 
+/** "city house" finds City Drug House. A number stays with the word before it. */
+function hasEveryWord(text: string, wanted: string): boolean {
+  return wanted.split(/ (?!\d)/).every((word) => text.includes(word));
+}
+
 /** Matches a name, an owner, or a phone number whatever its spaces and dashes. */
 export function partyMatcher(typed: string): (party: Party) => boolean {
   const wanted = foldText(typed);
   const digits = wanted.replace(PHONE_PUNCTUATION, '');
   const isNumber = /^\d+$/.test(digits);
   return (party) => {
-    if (wanted === '' || searchTextOf(party).includes(wanted)) return true;
+    if (
+      wanted === '' ||
+      searchTextOf(party)
+        .split('\n')
+        .some((field) => hasEveryWord(field, wanted))
+    )
+      return true;
     if (!isNumber || !('phone' in party) || !party.phone) return false;
     return foldText(party.phone)
       .replace(PHONE_PUNCTUATION, '')
@@ -50,7 +61,7 @@ export function entryMatcher(book: Book, typed: string): (entry: Entry, shown?: 
   if (wanted === '') return () => true;
 
   const parties = (['market', 'team', 'sr', 'shop'] as const).flatMap((type) => book.parties(type));
-  const isNamed = (party: Party) => searchTextOf(party).split('\n', 1)[0]?.includes(wanted);
+  const isNamed = (party: Party) => hasEveryWord(searchTextOf(party).split('\n', 1).join(), wanted);
   const named = new Set(parties.filter(isNamed).map(({ id }) => id));
   const parsed = parseAmount(typed);
   // "15720" finds 15,720.50 too.

@@ -28,12 +28,17 @@ function overlapOf(a: DayRange, b: DayRange): DayRange {
   return { from: a.from > b.from ? a.from : b.from, to: a.to < b.to ? a.to : b.to };
 }
 
-const RECENT_POINTS = { day: 7, month: 30, year: 12, all: 12 };
+const RECENT_POINTS = { day: 7, all: 12 };
 
-/** The days or months that lead up to the end of a period, or to today within it. */
+/** A month's days or a year's months so far; for a day the week up to it, and for all time a year. */
 export function recentTrendOf(book: Book, marketId: string | null, period: Period, today: Day) {
   const unit: TrendUnit = period.unit === 'day' || period.unit === 'month' ? 'day' : 'month';
   const { to } = overlapOf(rangeOf(period), { from: today, to: today });
-  const { from } = rangeOf(shiftPeriod({ unit, day: to }, 1 - RECENT_POINTS[period.unit]));
-  return { unit, points: trendOf(book, { marketId, range: { from, to } }, unit) };
+  const { from } = rangeOf(
+    period.unit === 'day' || period.unit === 'all'
+      ? shiftPeriod({ unit, day: to }, 1 - RECENT_POINTS[period.unit])
+      : period,
+  );
+  const range = { from, to };
+  return { unit, range, points: trendOf(book, { marketId, range }, unit) };
 }

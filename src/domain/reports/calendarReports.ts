@@ -1,6 +1,7 @@
 import { cashSummaryOf } from '../queries/cashBook';
 import { netCashOf, soldOf } from '../queries/figures';
 import { trendOf } from '../queries/trend';
+import { ALL_TIME } from '../time/days';
 import { columnTotals, type Report, type ReportRow } from './report';
 
 export const cashFlowReport: Report = {
@@ -67,10 +68,11 @@ const TREND_FIGURES = [
 export const trendReport: Report = {
   hasSrFilters: true,
   breakdowns: ['day', 'month'],
-  table(book, { filter, breakdown }) {
+  table(book, { filter, today, breakdown }) {
     const unit = breakdown === 'month' ? 'month' : 'day';
     const days = book.activeDays(filter.range);
-    const [to, from] = [days[0], days.at(-1)];
+    const from = filter.range.from === ALL_TIME.from ? days.at(-1) : filter.range.from;
+    const to = [days[0] ?? '', filter.range.to < today ? filter.range.to : today].sort().at(-1);
     const points = from && to ? trendOf(book, { ...filter, range: { from, to } }, unit) : [];
     const all = points.map(({ day, totals }) => ({
       id: day,

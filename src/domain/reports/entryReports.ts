@@ -34,10 +34,10 @@ export const duesAndCollectionsReport: Report = {
       if (entry.type === 'due')
         return { entryKind: 'due', assigned: entry.amount, note: entry.note };
       if (entry.type !== 'collection') return false;
-      const { source, amount, appliedToDue: paid, fundChange } = entry;
+      const { source, amount, appliedToDue: paid, fundChange, due } = entry;
       return source === 'cash'
-        ? { entryKind: 'collection', dueCollections: amount, paid, fundChange }
-        : { entryKind: 'credit', paid, fundChange };
+        ? { entryKind: 'collection', dueCollections: amount, paid, fundChange, note: due.note }
+        : { entryKind: 'credit', paid, fundChange, note: due.note };
     });
     return {
       columns: [

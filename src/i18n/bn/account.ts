@@ -56,8 +56,6 @@ export const account = {
     },
   },
   sync: {
-    pending: 'অপেক্ষমাণ',
-    failed: 'ব্যর্থ',
     pendingCount_one: '{{count, digits}}টি অপেক্ষমাণ',
     pendingCount_other: '{{count, digits}}টি অপেক্ষমাণ',
     failedCount_one: '{{count, digits}}টি ব্যর্থ',
@@ -73,6 +71,8 @@ export const account = {
     refused: 'সার্ভার এই রেকর্ড নেয়নি ({{code}})। এটি এই ফোনে আছে; সিঙ্ক করলে আবার পাঠানো হবে।',
     invalid:
       'ক্লাউডের একটি রেকর্ড পড়া যাচ্ছে না, তাই হিসাবে ধরা হয়নি: {{kind}} {{id}}। রোকড় আপডেট করে সিঙ্ক করুন।',
+    pending: 'সিঙ্ক হয়নি',
+    failed: 'সিঙ্ক ব্যর্থ',
   },
   syncResult: {
     synced: 'সিঙ্ক শেষ হয়েছে',

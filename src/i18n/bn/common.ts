@@ -5,7 +5,6 @@ export const common = {
     close: 'বন্ধ করুন',
     cancel: 'বাতিল',
     ok: 'ঠিক আছে',
-    done: 'হয়েছে',
     clear: 'খালি করুন',
     edit: 'সংশোধন',
     retry: 'আবার চেষ্টা করুন',

@@ -65,6 +65,7 @@ export const entries = {
     returnEffect:
       'ফেরতে বিক্রি কমে, বাকি যেমন ছিল তেমনই থাকে। দোকানের দেনা কমলে বাকিটিও সংশোধন করুন।',
     transferEffect: 'স্থানান্তর নগদ প্রবাহের রিপোর্টে দেখা যায়। এতে হোমের হিসাব বা হাতে নগদ বদলায় না।',
+    fundLoses: 'এর বাড়তি {{amount}} এসআর ফান্ড থেকে বাদ যাবে।',
   },
   due: {
     open: 'চলতি',
@@ -126,8 +127,9 @@ export const entries = {
     fromSr: '{{sr}} থেকে',
     none: 'এখানে নগদের কোনো এন্ট্রি নেই',
     noneHint: 'এসআরের নগদ বা জমা লিখুন, অথবা অন্য তারিখ বেছে নিন।',
-    depositAll: 'হাতের সব নগদ: {{amount}}',
     referenceExample: 'ঐচ্ছিক, যেমন স্লিপ নম্বর',
+    depositAll: '{{market}} মার্কেটের হাতে নগদ: {{amount}}',
+    notHandedOver: 'আদায় হয়েছে, এখনও পাইনি: {{amount}}',
   },
   counter: {
     open: 'গুনুন',
@@ -144,6 +146,7 @@ export const entries = {
     expected: 'হাতে নগদ, সব মার্কেট',
     short: 'কম আছে',
     over: 'বেশি আছে',
-    exact: 'ঠিক মিলেছে। পার্থক্য',
+    exact: 'ঠিক মিলেছে',
+    deposit: 'এটি জমা দিন',
   },
 };

@@ -31,10 +31,6 @@ export const figures = {
     title: 'হোম',
     record: 'লিখুন',
     latest: 'সর্বশেষ এন্ট্রি',
-    trend: {
-      day: '{{length, digits}} দিনের বাকি ও আদায়',
-      month: '{{length, digits}} মাসের বাকি ও আদায়',
-    },
     step: 'শুরু করতে {{steps, digits}} ধাপের {{step, digits}} নম্বর',
     first: {
       shop: 'প্রথম দোকান যোগ করুন',

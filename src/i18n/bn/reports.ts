@@ -81,7 +81,6 @@ export const reports = {
     dueCollections: 'বাকি আদায়',
     fundAdded: 'যোগ',
     fundUsed: 'সমন্বয়',
-    fundChange: 'এসআর ফান্ড',
     fundHeld: 'স্থিতি',
     received: 'মাল গ্রহণ',
     returned: 'ফেরত',
@@ -95,5 +94,6 @@ export const reports = {
     transferredOut: 'স্থানান্তরে গেছে',
     opening: 'শুরুর জের',
     closing: 'শেষ জের',
+    fundChange: 'ফান্ডে বদল',
   },
 };

@@ -57,8 +57,6 @@ export const account = {
     },
   },
   sync: {
-    pending: 'Pending',
-    failed: 'Failed',
     pendingCount_one: '{{count, digits}} pending',
     pendingCount_other: '{{count, digits}} pending',
     failedCount_one: '{{count, digits}} failed',
@@ -75,6 +73,8 @@ export const account = {
       'The server refused this record ({{code}}). It stays on this phone, and Sync now tries it again.',
     invalid:
       'A record in the cloud cannot be read, and is not counted: {{kind}} {{id}}. Update Rokor, then press Sync now.',
+    pending: 'Sync pending',
+    failed: 'Sync failed',
   },
   syncResult: {
     synced: 'Sync finished',

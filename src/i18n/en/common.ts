@@ -5,7 +5,6 @@ export const common = {
     close: 'Close',
     cancel: 'Cancel',
     ok: 'OK',
-    done: 'Done',
     clear: 'Clear',
     edit: 'Edit',
     retry: 'Retry',

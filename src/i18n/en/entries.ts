@@ -66,6 +66,7 @@ export const entries = {
       'A return lowers Sold, and leaves dues as they are. If the shop now owes less, edit its due too.',
     transferEffect:
       'A transfer is listed in the cash flow summary. It changes neither the tiles nor the cash in hand.',
+    fundLoses: 'The SR Fund loses its excess of {{amount}}.',
   },
   due: {
     open: 'Open',
@@ -127,8 +128,9 @@ export const entries = {
     fromSr: 'From {{sr}}',
     none: 'No cash entries here',
     noneHint: 'Record cash from an SR or a deposit, or choose other dates.',
-    depositAll: 'All cash in hand: {{amount}}',
     referenceExample: 'Optional, such as a slip number',
+    depositAll: 'In hand in {{market}}: {{amount}}',
+    notHandedOver: 'Collected and not handed over: {{amount}}',
   },
   counter: {
     open: 'Count',
@@ -145,6 +147,7 @@ export const entries = {
     expected: 'Cash in hand, all markets',
     short: 'Short by',
     over: 'Over by',
-    exact: 'Exact. Difference',
+    exact: 'Exact',
+    deposit: 'Deposit this',
   },
 };

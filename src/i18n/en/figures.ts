@@ -31,10 +31,6 @@ export const figures = {
     title: 'Home',
     record: 'Record',
     latest: 'Latest entries',
-    trend: {
-      day: 'Dues over {{length, digits}} days',
-      month: 'Dues over {{length, digits}} months',
-    },
     step: 'Step {{step, digits}} of {{steps, digits}} to get started',
     first: {
       shop: 'Add your first shop',

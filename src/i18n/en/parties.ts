@@ -96,6 +96,7 @@ export const parties = {
       hint: 'This market is archived. Restore it to make entries in it again.',
       done: 'Market restored',
     },
+    notArchived: 'Not archived',
   },
   statement: {
     title: 'Statement',
@@ -121,5 +122,6 @@ export const parties = {
     saved: 'Collections saved',
     none: 'Nothing to settle',
     noneHint: 'This SR has no open dues.',
+    untickAll: 'Untick',
   },
 };

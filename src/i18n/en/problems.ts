@@ -17,11 +17,9 @@ export const problems = {
     pinInvalid: 'These are not coordinates. They look like 23.8103, 90.4125.',
     pinLinkEmpty:
       'This link holds no coordinates. In Google Maps, press and hold the place, then copy its two numbers.',
-    gone: 'This was deleted or changed on another phone. Choose again.',
     collectionBeforeDue: 'A collection cannot be dated before its due, which is of {{date}}.',
     dueAfterCollection:
       'This due has a collection of {{date}}, so it cannot be dated later. Change that date first.',
-    duePaid: 'This due is already paid. Choose an open one.',
     fundEmpty: 'This SR has no credit left. Record a collection instead.',
     dueInUse:
       'This due has collections, so it cannot be deleted. Delete its collections and credits first.',
@@ -53,20 +51,27 @@ export const problems = {
       'The server did not confirm the deletion. Try again: if the password is then refused, the account is gone.',
     unexpected: 'The sign-in service refused this ({{code}}). Try again later.',
     amountDotAfterSign: 'The dot after the currency sign makes this unclear. Type only the number.',
+    gone: 'This was deleted or changed on another phone, so it cannot be saved as it is.',
+    duePaid: 'This due is already paid, perhaps on another phone. Leave it out.',
   },
   caution: {
     title: 'Check before saving',
     confirm: 'Save anyway',
-    cashBelowZero:
-      'This takes the cash in hand of {{market}} to {{amount}}. Is some cash from an SR not entered yet?',
-    duplicateAllocation: '{{team}} already has goods under this allocation number, from {{date}}.',
-    cash: {
-      less: 'This moves {{amount}} of {{shop}}’s collection of {{date}} to {{sr}}’s SR Fund.',
-      more: 'This moves {{amount}} of {{shop}}’s collection of {{date}} from {{sr}}’s SR Fund to the due.',
-    },
-    fund: {
-      less: 'This takes back {{amount}} of credit used on {{shop}}’s due.',
-      more: 'This uses {{amount}} more of {{sr}}’s credit on {{shop}}’s due.',
-    },
+    duplicateAllocation: '{{name}} already has goods under this allocation number, from {{date}}.',
+    cashPaysLess: 'This moves {{amount}} of {{name}}’s collection of {{date}} to {{sr}}’s SR Fund.',
+    cashPaysMore:
+      'This moves {{amount}} of {{name}}’s collection of {{date}} from {{sr}}’s SR Fund to the due.',
+    fundPaysLess: 'This takes back {{amount}} of credit used on {{name}}’s due.',
+    fundPaysMore: 'This uses {{amount}} more of {{sr}}’s credit on {{name}}’s due.',
+    cashBelowZero: 'This takes the cash in hand of {{name}} to {{amount}}.',
+    cashElsewhere:
+      'Other markets hold {{amount}}. If some of this cash is theirs, record a deposit for each market.',
+    cashStays:
+      'This was settled with {{amount}} of cash from {{sr}} on {{date}}, which stays as it is. If that is wrong too, mend it on the Cash tab.',
+    largeExcess:
+      'This puts {{amount}} in {{sr}}’s SR Fund, which is more than {{name}}’s whole due. Is the amount right?',
+    duplicateName: '{{name}} is in the book already. This makes a second of that name.',
+    marketHoldsCash:
+      '{{name}} still has {{amount}} of cash in hand, and an archived market takes no deposit.',
   },
 };

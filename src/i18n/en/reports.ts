@@ -81,7 +81,6 @@ export const reports = {
     dueCollections: 'Due collections',
     fundAdded: 'Added',
     fundUsed: 'Used',
-    fundChange: 'SR Fund',
     fundHeld: 'Held',
     received: 'Received',
     returned: 'Returned',
@@ -95,5 +94,6 @@ export const reports = {
     transferredOut: 'Transfers out',
     opening: 'Opening',
     closing: 'Closing',
+    fundChange: 'Fund change',
   },
 };

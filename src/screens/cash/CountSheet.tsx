@@ -23,8 +23,8 @@ const SNAP_POINTS = ['82%'];
 
 interface CountSheetProps {
   readonly counter: CashCounter;
-  /** Given this, the sheet's button is Use total. */
-  onUseTotal?(): void;
+  readonly actionLabel: string;
+  onUseTotal(): void;
   onClose(): void;
   /** Stands above the total. */
   readonly children?: ReactNode;
@@ -46,7 +46,13 @@ const Backdrop = (props: BottomSheetBackdropProps) => (
 );
 
 /** The denomination counter. It is open for as long as it is mounted. */
-export function CountSheet({ counter, onUseTotal, onClose, children }: CountSheetProps) {
+export function CountSheet({
+  counter,
+  actionLabel,
+  onUseTotal,
+  onClose,
+  children,
+}: CountSheetProps) {
   const { t, money } = useWords();
   const styles = useStyles();
   const { top, bottom } = useSafeAreaInsets();
@@ -108,10 +114,10 @@ export function CountSheet({ counter, onUseTotal, onClose, children }: CountShee
           </Stack>
           <Button
             fill
-            label={t(onUseTotal ? 'counter.useTotal' : 'common.done')}
-            disabled={onUseTotal && (total === 0 || !counter.isReadable)}
+            label={actionLabel}
+            disabled={total === 0 || !counter.isReadable}
             onPress={() => {
-              onUseTotal?.();
+              onUseTotal();
               close();
             }}
           />

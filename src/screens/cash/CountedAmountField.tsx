@@ -39,6 +39,12 @@ export function CountedAmountField<Typed extends Counted, Values>({
     fill('amount', typedMoney(countTotal(counter.count)));
   }
 
+  function stopCounting() {
+    setIsCounting(false);
+    // A count not used yet is input too, and the form asks before dropping it.
+    if (!isCounted && countTotal(counter.count) > 0) fill('denominations', counter.count);
+  }
+
   return (
     <>
       <AmountField
@@ -62,7 +68,12 @@ export function CountedAmountField<Typed extends Counted, Values>({
         }
       />
       {isCounting && (
-        <CountSheet counter={counter} onUseTotal={takeTotal} onClose={() => setIsCounting(false)} />
+        <CountSheet
+          counter={counter}
+          actionLabel={t('counter.useTotal')}
+          onUseTotal={takeTotal}
+          onClose={stopCounting}
+        />
       )}
     </>
   );

@@ -7,6 +7,7 @@ import { TextField } from '../../components/fields/TextField';
 import { FormScreen } from '../../components/FormScreen';
 import { Segmented } from '../../components/Segmented';
 import { addDeposit, editDeposit } from '../../domain/commands/cash';
+import { countTotal } from '../../domain/money/cashCount';
 import { cashInHand } from '../../domain/queries/figures';
 import { DEPOSIT_METHODS } from '../../domain/records/schema';
 import { typedFields } from '../../domain/records/validation';
@@ -22,7 +23,7 @@ const schema = z.object(typedFields('deposit'));
 export function DepositFormScreen({ route }: ScreenProps<'DepositForm'>) {
   const { t, money, typedMoney } = useWords();
   const book = useBook();
-  const id = route.params?.id;
+  const { id, denominations = null } = route.params ?? {};
   const form = useRecordForm({
     type: 'deposit',
     id,
@@ -30,11 +31,11 @@ export function DepositFormScreen({ route }: ScreenProps<'DepositForm'>) {
     initial: {
       marketId: useMarket().formMarketId,
       method: 'bank',
-      amount: '',
+      amount: denominations ? typedMoney(countTotal(denominations)) : '',
       reference: '',
       date: useToday(),
       note: '',
-      denominations: null,
+      denominations,
     },
     add: addDeposit,
     edit: editDeposit,
@@ -52,11 +53,11 @@ export function DepositFormScreen({ route }: ScreenProps<'DepositForm'>) {
         labelOf={(option) => t(`method.${option}`)}
         onChange={(option) => form.fill('method', option)}
       />
-      <CountedAmountField form={form} autoFocus={!id} />
+      <CountedAmountField form={form} autoFocus={!id && !denominations} />
       {inHand > 0 && (
         <Button
           look="inset"
-          label={t('cash.depositAll', { amount: money(inHand) })}
+          label={t('cash.depositAll', { market: book.nameOf(marketId), amount: money(inHand) })}
           onPress={() => form.fill('amount', typedMoney(inHand))}
         />
       )}

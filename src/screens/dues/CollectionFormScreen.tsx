@@ -5,6 +5,7 @@ import { AmountField } from '../../components/fields/AmountField';
 import { DateField } from '../../components/fields/DateField';
 import { PartyField } from '../../components/fields/PartyField';
 import { FormScreen } from '../../components/FormScreen';
+import { Notice } from '../../components/Notice';
 import type { Book } from '../../domain/book/Book';
 import { editCollection, recordCollection } from '../../domain/commands/collections';
 import { amountOrZero } from '../../domain/money/parseAmount';
@@ -61,6 +62,7 @@ export function CollectionFormScreen({ route }: ScreenProps<'CollectionForm'>) {
   });
   const open = id ? givenDue : book.balanceOf(dueId);
   const amount = amountOrZero(typed);
+  const isPaidMeanwhile = !id && !form.isSaving && open?.remaining === 0;
   const isAtShop = known.shopId && book.openDues(known).length > 0;
 
   function pickDue(pickedId: string) {
@@ -113,7 +115,8 @@ export function CollectionFormScreen({ route }: ScreenProps<'CollectionForm'>) {
           )
         }
       />
-      {open && amount > 0 && (
+      {isPaidMeanwhile && <Notice tone="attention" text={t('problem.duePaid')} />}
+      {open && amount > 0 && !isPaidMeanwhile && (
         <CollectionPreview
           open={open}
           plan={planCollection(book, open, { amount, date, spreadExcess })}

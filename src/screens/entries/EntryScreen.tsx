@@ -15,7 +15,8 @@ import { useWords } from '../../hooks/useWords';
 import { useBook, useToday } from '../../hooks/useWorkspace';
 import { FORM_ROUTES, type ScreenProps } from '../../navigation/routes';
 import { DuePayments, OpenDueActions } from './DuePayments';
-import { countFacts, entryFacts, receiptText } from './entryFacts';
+import { countFacts, entryFacts } from './entryFacts';
+import { receiptText } from './receiptText';
 
 const renderFacts = (facts: Fact[]) => (
   <RowCard>
@@ -43,6 +44,13 @@ export function EntryScreen({
 
   const kind = kindOf(entry);
   const balance = book.balanceOf(id);
+  const deleteQuestion = {
+    title: t('entry.deleteQuestion', { amount: money(amountOf(entry)) }),
+    lines:
+      entry.type === 'collection' && entry.toFund > 0
+        ? [t('entry.fundLoses', { amount: money(entry.toFund) })]
+        : [],
+  };
   const footer =
     entry.type === 'collection' ? (
       <Button
@@ -94,9 +102,7 @@ export function EntryScreen({
             fill
             icon="trash-outline"
             label={t('common.delete')}
-            onPress={() =>
-              askToDelete(id, t('entry.deleteQuestion', { amount: money(amountOf(entry)) }))
-            }
+            onPress={() => askToDelete(id, deleteQuestion)}
           />
         </Inline>
         {renderFacts(

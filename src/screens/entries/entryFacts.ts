@@ -2,9 +2,7 @@ import type { Fact } from '../../components/lists/FactRow';
 import type { Book } from '../../domain/book/Book';
 import type { Entry, Payment } from '../../domain/book/entries';
 import { OTHER_ROW, rowAmount } from '../../domain/money/cashCount';
-import { outstandingOf } from '../../domain/queries/outstanding';
 import type { CashCount } from '../../domain/records/fields';
-import type { Day } from '../../domain/time/days';
 import type { Words } from '../../hooks/useWords';
 import { dotted } from '../../i18n/formats';
 
@@ -72,28 +70,4 @@ export function countFacts(count: CashCount, { t, money, number }: Words): Fact[
       value: money(rowAmount(row, quantity)),
       isAmount: true,
     }));
-}
-
-export function receiptText(
-  payment: Payment,
-  book: Book,
-  today: Day,
-  { t, money, fullDay }: Words,
-): string {
-  const { shopId, srId, due, record, amount, appliedToDue, toFund } = payment;
-  const owed = outstandingOf(book.openDues({ shopId }), today).amount;
-  const lines = [
-    book.nameOf(shopId),
-    dotted(t('receipt.title'), fullDay(record.date)),
-    '',
-    `${t(record.source === 'cash' ? 'receipt.received' : 'kind.credit')}: ${money(amount)}`,
-    `${t('kind.sr')}: ${book.nameOf(srId)}`,
-    `${t('kind.due')}: ${dotted(fullDay(due.date), due.note, money(due.amount))}`,
-    ...(toFund > 0
-      ? [`${t('entry.applied')}: ${money(appliedToDue)}`, `${t('entry.toFund')}: ${money(toFund)}`]
-      : []),
-    '',
-    t('receipt.owes', { date: fullDay(today), amount: money(owed) }),
-  ];
-  return lines.join('\n');
 }

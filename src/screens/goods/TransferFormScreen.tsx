@@ -17,13 +17,15 @@ const schema = z.object(typedFields('marketTransfer'));
 
 export function TransferFormScreen({ route }: ScreenProps<'TransferForm'>) {
   const { t } = useTranslation();
+  const { markets, formMarketId } = useMarket();
+  const [other, third] = markets.filter(({ id }) => id !== formMarketId);
   const form = useRecordForm({
     type: 'marketTransfer',
     id: route.params?.id,
     schema,
     initial: {
-      fromMarketId: useMarket().formMarketId,
-      toMarketId: '',
+      fromMarketId: formMarketId,
+      toMarketId: other && !third && formMarketId ? other.id : '',
       value: '',
       date: useToday(),
       note: '',

@@ -51,6 +51,7 @@ export function HomeScreen() {
               navigation.navigate('History', { kind, filter: { marketId, dates: range } })
             }
           />
+          <ReviewLink />
           <NextStep />
           <HeroCard>
             <Inline>
@@ -82,7 +83,6 @@ export function HomeScreen() {
               />
             </Inline>
           </HeroCard>
-          <ReviewLink />
           <SectionHeading title={t('home.record')} />
           <EntryActions />
           <RecentActivity marketId={marketId} period={period} />

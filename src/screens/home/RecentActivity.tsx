@@ -11,20 +11,20 @@ import { useBook, useToday } from '../../hooks/useWorkspace';
 const LATEST_COUNT = 5;
 
 export function RecentActivity({ marketId, period }: { marketId: string | null; period: Period }) {
-  const { t, shortDay } = useWords();
+  const { t, shortDay, range: describeRange } = useWords();
   const book = useBook();
   const today = useToday();
   const latest = latestEntries(book, { marketId }, LATEST_COUNT);
   if (latest.length === 0) return null;
 
-  const { unit, points } = recentTrendOf(book, marketId, period, today);
+  const { unit, range, points } = recentTrendOf(book, marketId, period, today);
   const series = (['assigned', 'dueCollections'] as const).map((figure) => ({
     label: t(`figure.${figure}`),
     amounts: points.map(({ totals }) => totals[figure]),
   }));
   return (
     <>
-      <SectionHeading title={t(`home.trend.${unit}`, { length: points.length })} />
+      <SectionHeading title={describeRange(range)} />
       <Card>
         <TrendChart days={points.map(({ day }) => day)} unit={unit} series={series} height={104} />
       </Card>

@@ -47,6 +47,7 @@ export function MarketFormScreen({ route, navigation }: ScreenProps<'MarketForm'
               act({
                 command: editMarket(market.id, { archived: !market.archived }),
                 doneMessage: t(`market.${move}.done`),
+                failedTitle: market.archived ? undefined : t('market.notArchived'),
                 onDone: () => navigation.goBack(),
               })
             }

@@ -47,6 +47,7 @@ export function MarketsScreen({ navigation }: ScreenProps<'Markets'>) {
                 t('count.openDues', { count: dueCount }),
               )}
               amount={money(amount)}
+              status={{ text: t('party.outstanding') }}
               onPress={() => navigation.navigate('MarketForm', { id })}
             />
           );

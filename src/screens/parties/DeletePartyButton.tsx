@@ -25,7 +25,9 @@ export function DeletePartyButton({
       look="bad"
       icon="trash-outline"
       label={t('common.delete')}
-      onPress={() => askToDelete(party.id, t('party.deleteQuestion', { name: party.name }), leave)}
+      onPress={() =>
+        askToDelete(party.id, { title: t('party.deleteQuestion', { name: party.name }) }, leave)
+      }
     />
   );
 }

@@ -23,10 +23,10 @@ function cellText(column: Column, cell: Cell, words: Words): string {
   return kind === 'day' ? words.fullDay(cell) : cell;
 }
 
-/** Words speak for themselves; a number needs its column's name, and is left out if it is 0. */
+/** Words speak for themselves; a number needs its column's name, and a sum of 0 is left out. */
 function detailText(column: Column, cell: Cell, words: Words): string {
-  const text = cell ? cellText(column, cell, words) : '';
-  return text && typeof cell === 'number' ? `${words.t(`column.${column}`)} ${text}` : text;
+  const text = cell || COLUMN_KINDS[column] === 'balance' ? cellText(column, cell, words) : '';
+  return text && typeof cell === 'number' ? `${words.t(`column.${column}`)}: ${text}` : text;
 }
 
 function ReportLine({

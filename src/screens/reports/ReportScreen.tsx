@@ -116,7 +116,8 @@ function ReportHeading({
   filter: Scope;
   totals: ReportTable['totals'];
 }) {
-  const { t, money, range } = useWords();
+  const { t, money, range, fullDay } = useWords();
+  const today = useToday();
   const book = useBook();
   const { marketId, srId, teamId } = filter;
   return (
@@ -129,6 +130,7 @@ function ReportHeading({
           <Text variant="caption" color="onHeroQuiet" maxFontSizeMultiplier={1.2}>
             {dotted(
               range(filter.range),
+              filter.range.to > today && t('caption.asOf', { date: fullDay(today) }),
               marketId ? book.nameOf(marketId) : t('filter.all.market'),
               srId && book.nameOf(srId),
               teamId && book.nameOf(teamId),

@@ -9,6 +9,7 @@ import { Text } from '../../components/Text';
 import { acceptReview } from '../../domain/commands/acceptReview';
 import type { ReviewReason } from '../../domain/queries/review';
 import { useAction } from '../../hooks/useCommands';
+import { useIsFresh } from '../../hooks/useIsFresh';
 import { useReviewItems } from '../../hooks/useReviewItems';
 import { useWords } from '../../hooks/useWords';
 import { useBook } from '../../hooks/useWorkspace';
@@ -20,6 +21,7 @@ export function ReviewScreen({ navigation }: ScreenProps<'Review'>) {
   const book = useBook();
   const act = useAction();
   const items = useReviewItems();
+  const hasJustMoved = useIsFresh(items.length);
 
   function explain(id: string, reason: ReviewReason): string {
     if (reason !== 'splitMoved') return t(`review.${reason}`);
@@ -55,6 +57,7 @@ export function ReviewScreen({ navigation }: ScreenProps<'Review'>) {
                 <Button
                   fill
                   label={t('review.accept')}
+                  isInert={hasJustMoved}
                   onPress={() =>
                     act({ command: acceptReview(id), doneMessage: t('review.accepted') })
                   }

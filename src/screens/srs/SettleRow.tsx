@@ -49,7 +49,7 @@ export function SettleRow({ balance: { due, remaining }, typed, onChange }: Sett
           style={styles.tick}
         >
           <Icon
-            name={isTicked ? 'checkbox' : 'square-outline'}
+            name={isTicked ? (note ? 'create' : 'checkbox') : 'square-outline'}
             size={24}
             color={isTicked ? 'link' : 'outline'}
           />

@@ -42,7 +42,7 @@ export function SettleScreen({
     initial: { date: useToday(), withCash: false, amounts: {} },
     command: (settlement) =>
       settleWithSr({ ...settlement, srId, amounts: stillTheirs(settlement.amounts) }),
-    savedMessage: t('settle.saved'),
+    savedMessage: () => t('settle.saved'),
   });
   const { control } = form;
   const { onChange: setAmounts } = useField({ control, name: 'amounts' });
@@ -68,6 +68,16 @@ export function SettleScreen({
       ),
     );
 
+  // Typed parts stay, as they took more than a tap to enter.
+  const untickFull = () =>
+    setAmounts(
+      Object.fromEntries(
+        Object.entries(amounts).filter(
+          ([id, typed]) => amountOrZero(typed) !== book.balanceOf(id)?.remaining,
+        ),
+      ),
+    );
+
   const header = (
     <Stack gap="sm">
       <DateField control={control} name="date" />
@@ -82,8 +92,8 @@ export function SettleScreen({
           <Text color="quiet">{t('settle.lead')}</Text>
         </Stack>
         <Pill
-          label={t(isAllTicked ? 'common.clear' : 'settle.tickAll')}
-          onPress={isAllTicked ? () => setAmounts({}) : tickAll}
+          label={t(isAllTicked ? 'settle.untickAll' : 'settle.tickAll')}
+          onPress={isAllTicked ? untickFull : tickAll}
         />
       </Inline>
     </Stack>

@@ -18,13 +18,22 @@ export function SrScreen({ route, navigation }: ScreenProps<'Sr'>) {
       about={dotted(book.nameOf(sr.teamId), sr.phone, t('filter.all.market'))}
       tools={
         <>
-          <Pill
-            fill
-            look="selected"
-            icon="checkmark-done"
-            label={t('settle.open')}
-            onPress={() => navigation.navigate('Settle', { srId: sr.id })}
-          />
+          {book.openDues({ srId: sr.id }).length > 0 ? (
+            <Pill
+              fill
+              look="selected"
+              icon="checkmark-done"
+              label={t('settle.open')}
+              onPress={() => navigation.navigate('Settle', { srId: sr.id })}
+            />
+          ) : (
+            <Pill
+              fill
+              icon="arrow-down"
+              label={t('kind.cashReceipt')}
+              onPress={() => navigation.navigate('CashReceiptForm', { srId: sr.id })}
+            />
+          )}
           <ContactTools party={sr} />
         </>
       }

@@ -62,7 +62,7 @@ export async function tourNewAccount(app, visit) {
     await visit(`empty-${type}`);
   }
   for (const [name, button] of [
-    ['settle', 'settle.open'],
+    ['cash-from-sr', 'kind.cashReceipt'],
     ['statement', 'statement.title'],
   ]) {
     await app.go(srs, 'Karim', t(button));
@@ -179,7 +179,7 @@ export async function tourBook(app, visit) {
   await page.getByRole('textbox').nth(0).fill('3');
   await page.getByRole('textbox').nth(3).fill('4');
   await visit('counter');
-  await app.tap(t('common.done'));
+  await app.back();
 
   await app.go(more);
   await visit('more');
