@@ -1,13 +1,18 @@
-import { useEffect, useState } from 'react';
+import { useEffect, useMemo, useState } from 'react';
 import { Provider } from 'react-redux';
 import { AppFrame } from './AppFrame';
 import { obtain } from './domain/lists';
+import { currencyOf, DEFAULT_CURRENCY_CODE } from './domain/money/currencies';
+import { WordsContext } from './hooks/useWords';
 import {
   useAppDispatch,
   useAppSelector,
+  useToday,
   useWorkspace,
   WorkspaceContext,
 } from './hooks/useWorkspace';
+import { createI18n } from './i18n/createI18n';
+import { createFormats } from './i18n/formats';
 import { languageOf } from './i18n/languages';
 import { RootNavigator } from './navigation/RootNavigator';
 import { takeTurns } from './services/turns';
@@ -34,7 +39,12 @@ export function App({ services }: { services: Services }) {
 
 function RunningApp() {
   const dispatch = useAppDispatch();
-  const { services } = useWorkspace();
+  const workspace = useWorkspace();
+  const { services } = workspace;
+  const today = useToday();
+  const currencyCode = useAppSelector(
+    () => workspace.current?.view.settings.currencyCode ?? DEFAULT_CURRENCY_CODE,
+  );
   const chosenLanguage = useAppSelector(({ preferences }) => preferences.language);
 
   useEffect(() => {
@@ -47,9 +57,18 @@ function RunningApp() {
     };
   }, [dispatch, services]);
 
+  const language = chosenLanguage ?? languageOf(services.device.locale().languageCode);
+  const i18n = useMemo(() => createI18n(language), [language]);
+  const words = useMemo(() => {
+    const t = i18n.getFixedT(language);
+    return { t, ...createFormats(t, language, currencyOf(currencyCode), today) };
+  }, [i18n, language, currencyCode, today]);
+
   return (
-    <AppFrame language={chosenLanguage ?? languageOf(services.device.locale().languageCode)}>
-      <RootNavigator />
-    </AppFrame>
+    <WordsContext value={words}>
+      <AppFrame i18n={i18n}>
+        <RootNavigator />
+      </AppFrame>
+    </WordsContext>
   );
 }

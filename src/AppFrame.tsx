@@ -2,7 +2,8 @@ import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
 import { useFonts } from 'expo-font';
 import * as SplashScreen from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
-import { type ReactNode, useEffect, useMemo } from 'react';
+import type { i18n as I18n } from 'i18next';
+import { type ReactNode, useEffect } from 'react';
 import { I18nextProvider } from 'react-i18next';
 import { KeyboardAvoidingView } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
@@ -15,16 +16,13 @@ import {
 import { AppToast } from './components/AppToast';
 import { ConfirmProvider } from './components/ConfirmDialog';
 import { ICON_FONT } from './components/Icon';
-import { createI18n } from './i18n/createI18n';
-import type { Language } from './i18n/languages';
 import { ErrorBoundary } from './screens/start/ErrorBoundary';
 import { FONT_FILES } from './theme/typography';
 import { themedStyles } from './theme/useTheme';
 
 /** What every screen stands on, with or without a book: fonts, words, insets and overlays. */
-export function AppFrame({ language, children }: { language: Language; children: ReactNode }) {
+export function AppFrame({ i18n, children }: { i18n: I18n; children: ReactNode }) {
   const styles = useStyles();
-  const i18n = useMemo(() => createI18n(language), [language]);
   const [hasFonts, fontError] = useFonts({ ...FONT_FILES, ...ICON_FONT });
   const isReady = hasFonts || fontError !== null;
 

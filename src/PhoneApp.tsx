@@ -1,6 +1,7 @@
 import type { ComponentType } from 'react';
 import { App } from './App';
 import { AppFrame } from './AppFrame';
+import { createI18n } from './i18n/createI18n';
 import { languageOf } from './i18n/languages';
 import { connectPhoneFirebase, phoneServices } from './phoneServices';
 import { TroubleScreen } from './screens/start/TroubleScreen';
@@ -23,7 +24,7 @@ export function createPhoneApp(settings: FirebaseSettings): ComponentType {
   return function PhoneApp() {
     if (services) return <App services={services} />;
     return (
-      <AppFrame language={languageOf(expoDevice.locale().languageCode)}>
+      <AppFrame i18n={createI18n(languageOf(expoDevice.locale().languageCode))}>
         <TroubleScreen trouble="settingsMissing" detail={missing.join('\n')} />
       </AppFrame>
     );

@@ -1,7 +1,7 @@
 import { createContext, type ReactNode, useCallback, useContext, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Keyboard, Modal, ScrollView, View } from 'react-native';
 import { useIsFresh } from '../hooks/useIsFresh';
+import { useWords } from '../hooks/useWords';
 import { radius, space } from '../theme/tokens';
 import { themedStyles } from '../theme/useTheme';
 import { Button } from './Button';
@@ -49,7 +49,7 @@ function ConfirmDialog({
   isDestructive,
   answer,
 }: OpenQuestion) {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const styles = useStyles();
   const isFresh = useIsFresh();
   const dismissLabel = cancelLabel ?? t(confirmLabel ? 'common.cancel' : 'common.ok');

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useWords } from '../hooks/useWords';
 import { Button } from './Button';
 import { Inline } from './layout';
 import { Notice } from './Notice';
@@ -18,7 +18,7 @@ interface FormFooterProps {
 }
 
 export function FormFooter({ form, saveLabel, onSaveAndNext }: FormFooterProps) {
-  const { t } = useTranslation();
+  const { t } = useWords();
   return (
     <>
       {form.failure ? <Notice tone="bad" text={form.failure} /> : null}

@@ -1,5 +1,4 @@
 import { type ComponentType, type ReactNode, type Ref, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import {
   Platform,
   type StyleProp,
@@ -8,6 +7,7 @@ import {
   View,
   type ViewStyle,
 } from 'react-native';
+import { useWords } from '../hooks/useWords';
 import { radius, space, TOUCH_SIZE } from '../theme/tokens';
 import { BENGALI_RUN, type TextVariant, TYPE_SCALE } from '../theme/typography';
 import { themedStyles, useColors } from '../theme/useTheme';
@@ -80,7 +80,7 @@ interface SearchFieldProps {
 }
 
 export function SearchField({ hint, isBusy, onChange, ...input }: SearchFieldProps) {
-  const { t } = useTranslation();
+  const { t } = useWords();
   return (
     <InputBox
       {...input}

@@ -1,9 +1,9 @@
 import { type ReactElement, useRef, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 import { Dropdown, type IDropdownRef } from 'react-native-element-dropdown';
 import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
-import { useRowLimit } from '../hooks/useRowLimit';
+import { usePaging } from '../hooks/usePaging';
+import { useWords } from '../hooks/useWords';
 import { radius, space } from '../theme/tokens';
 import { themedStyles, useColors } from '../theme/useTheme';
 import { Button, IconButton } from './Button';
@@ -46,7 +46,7 @@ export function Picker<Value>({
   emptyText,
   add,
 }: PickerProps<Value>) {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const styles = useStyles();
   const colors = useColors();
   const { width, height } = useSafeAreaFrame();
@@ -55,7 +55,7 @@ export function Picker<Value>({
   const dropdown = useRef<IDropdownRef>(null as unknown as IDropdownRef);
   const [search, setSearch] = useState<string | null>(null);
 
-  const { rowLimit, showMore } = useRowLimit();
+  const { rowLimit, showMore } = usePaging();
 
   const open = () => {
     Keyboard.dismiss();
@@ -137,7 +137,8 @@ export function Picker<Value>({
         ItemSeparatorComponent: Rule,
         windowSize: 2,
         keyboardDismissMode: 'on-drag',
-        onEndReached: () => showMore(rowLimit),
+        onEndReachedThreshold: 0.3,
+        onEndReached: showMore,
         ListEmptyComponent: (
           <Text color="quiet" align="center" style={styles.empty}>
             {search || !emptyText ? t('common.noMatches') : emptyText}

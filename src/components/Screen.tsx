@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ScrollView, type ScrollViewProps, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useWords } from '../hooks/useWords';
 import { space } from '../theme/tokens';
 import { IconButton } from './Button';
 import { EmptyState } from './EmptyState';
@@ -24,7 +24,7 @@ interface ScreenProps {
 
 export function Screen({ title, kind = 'page', actions, footer, children }: ScreenProps) {
   const navigation = useNavigation();
-  const { t } = useTranslation();
+  const { t } = useWords();
   const { bottom } = useSafeAreaInsets();
   const isTab = kind === 'tab';
   return (
@@ -71,7 +71,7 @@ export function ScrollBody(props: ScrollViewProps) {
 
 /** Stands in for a screen whose record was deleted, perhaps on another phone. */
 export function GoneScreen() {
-  const { t } = useTranslation();
+  const { t } = useWords();
   return (
     <Screen>
       <EmptyState icon="trash-outline" title={t('common.goneTitle')} hint={t('common.goneHint')} />

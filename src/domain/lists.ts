@@ -34,3 +34,17 @@ export function countBefore<Item>(items: readonly Item[], isBefore: (item: Item)
   }
   return low;
 }
+
+/** Cuts a list wherever an item cannot join the run before it. */
+export function inRuns<Item>(
+  items: readonly Item[],
+  canJoin: (run: Item[], next: Item) => boolean,
+) {
+  const runs: Item[][] = [];
+  for (const item of items) {
+    const last = runs.at(-1);
+    if (last && canJoin(last, item)) last.push(item);
+    else runs.push([item]);
+  }
+  return runs;
+}

@@ -1,13 +1,13 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useRef } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useConfirm } from '../components/ConfirmDialog';
+import { useWords } from './useWords';
 
 /** Asks before a screen with unsaved input is left, until that input is saved. */
 export function useLeaveGuard(hasUnsavedInput: boolean) {
   const navigation = useNavigation();
   const confirm = useConfirm();
-  const { t } = useTranslation();
+  const { t } = useWords();
   const isReleased = useRef(false);
 
   usePreventRemove(hasUnsavedInput, async ({ data }) => {

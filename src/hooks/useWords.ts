@@ -1,22 +1,14 @@
 import type { TFunction } from 'i18next';
-import { useMemo } from 'react';
-import { useTranslation } from 'react-i18next';
-import { currencyOf } from '../domain/money/currencies';
-import { createFormats, type Formats } from '../i18n/formats';
-import { languageOf } from '../i18n/languages';
-import { useAppSelector, useToday, useWorkspace } from './useWorkspace';
+import { createContext, useContext } from 'react';
+import type { Formats } from '../i18n/formats';
 
 export type Words = Formats & { readonly t: TFunction };
 
+export const WordsContext = createContext<Words | null>(null);
+
 /** Text, amounts and dates, in the app's language and the open book's currency. */
 export function useWords(): Words {
-  const { t, i18n } = useTranslation();
-  const workspace = useWorkspace();
-  const code = useAppSelector(() => workspace.open.view.settings.currencyCode);
-  const today = useToday();
-  const language = languageOf(i18n.language);
-  return useMemo(
-    () => ({ t, ...createFormats(t, language, currencyOf(code), today) }),
-    [t, language, code, today],
-  );
+  const words = useContext(WordsContext);
+  if (!words) throw new Error('This component must be inside <App>');
+  return words;
 }

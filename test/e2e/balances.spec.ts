@@ -114,3 +114,24 @@ test('shops, SRs and teams are edited, and deleted only once nothing names them'
   await app.go('More', 'Teams', 't1', 'Edit team', 'Delete');
   await expect(app.dialog).toContainText('This team has SRs or goods');
 });
+
+test('a long list, and a long picker, scroll to their last rows', async ({ phone }) => {
+  const shops = Array.from({ length: 90 }, (_, index) => ({
+    do: 'shop',
+    name: `Shop ${index + 1}`,
+    market: 'north',
+  }));
+  const app = await phone(await accountAfter(shops));
+  async function scrollTo(row) {
+    await app.page.mouse.move(180, 500);
+    await expect
+      .poll(() => app.page.mouse.wheel(0, 500).then(() => row.isVisible()), { intervals: [100] })
+      .toBe(true);
+  }
+  // Leaving and coming back must not stop the list from growing.
+  await app.go('Shops', 's1');
+  await app.back();
+  await scrollTo(app.find('Shop 90'));
+  await app.go('Home', 'Assign due', 'Shop');
+  await scrollTo(app.find('Shop 90', 'radio'));
+});

@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { type Control, type FieldPath, type FieldValues, useController } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import type { FieldProblem } from '../../domain/records/fields';
+import { useWords } from '../../hooks/useWords';
 import { space } from '../../theme/tokens';
 import { Icon, type IconName } from '../Icon';
 import { useBoxStyles } from '../InputBox';
@@ -21,7 +21,7 @@ export function useField<Typed extends FieldValues, Values>({
   control,
   name,
 }: Omit<FieldProps<Typed, Values>, 'label'>) {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const { field, fieldState } = useController({ control, name });
   const { type, message } = fieldState.error ?? {};
   return {

@@ -1,5 +1,5 @@
 import type { FieldValues } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
+import { useWords } from '../../hooks/useWords';
 import { InputBox, type InputBoxProps } from '../InputBox';
 import { FieldFrame, type FieldProps, useField } from './Field';
 
@@ -14,7 +14,7 @@ export function TextField<Typed extends FieldValues, Values>({
   isOptional,
   ...input
 }: TextFieldProps<Typed, Values>) {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const { ref, value, onChange, onBlur, error } = useField({ control, name });
   return (
     <FieldFrame label={label} error={error} hint={hint}>

@@ -1,14 +1,14 @@
 import { useNavigation } from '@react-navigation/native';
-import { useTranslation } from 'react-i18next';
 import { useStore } from 'react-redux';
 import type { PartyType } from '../../domain/records/schema';
+import { useWords } from '../../hooks/useWords';
 import { useWorkspace } from '../../hooks/useWorkspace';
 import { FORM_ROUTES } from '../../navigation/routes';
 import type { AppState } from '../../store/createAppStore';
 
 /** A picker's Add button. The new record's form opens over this screen, and it comes back chosen. */
 export function useAddParty(type: PartyType, onAdded: (id: string) => void) {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const navigation = useNavigation();
   const workspace = useWorkspace();
   const store = useStore<AppState>();

@@ -1,5 +1,5 @@
-import { useTranslation } from 'react-i18next';
 import { foldText } from '../../domain/text';
+import { useWords } from '../../hooks/useWords';
 import { Pill } from '../Button';
 import { Picker, type PickerOption, type PickerProps } from '../Picker';
 
@@ -22,7 +22,7 @@ export function ChoicePill<Value>({
   isNarrowing,
   ...picker
 }: ChoicePillProps<Value>) {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const shown = text ?? options.find(({ value }) => value === picker.value)?.title ?? picker.title;
   return (
     <Picker

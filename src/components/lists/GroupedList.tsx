@@ -1,6 +1,8 @@
+import { useNavigation } from '@react-navigation/native';
 import { FlashList } from '@shopify/flash-list';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { type Paging, usePaging } from '../../hooks/usePaging';
 import { usePullToSync } from '../../hooks/usePullToSync';
 import { space } from '../../theme/tokens';
 import { Rule, useCardStyles } from '../Card';
@@ -19,8 +21,8 @@ interface GroupedListProps<Item> {
   /** Scrolls with the list. */
   readonly header?: ReactNode;
   readonly empty: ReactElement | null;
-  /** Told how many lines are shown when the reader nears the last. */
-  onNearEnd?(shownCount: number): void;
+  /** For a screen that asks the book only for as many rows as the list shows. */
+  readonly paging?: Paging;
 }
 
 type Line<Item> =
@@ -37,15 +39,16 @@ type Line<Item> =
       readonly isLast: boolean;
     };
 
-function linesOf<Item>({ title, total, items }: ListGroup<Item>, index: number): Line<Item>[] {
-  const lines = items.map((item, place): Line<Item> => ({
-    kind: 'item',
-    item,
-    isFirst: place === 0,
-    isLast: place === items.length - 1,
-  }));
-  if (title && items.length > 0)
-    lines.unshift({ kind: 'heading', key: `heading ${index}`, title, total });
+function linesOf<Item>(groups: readonly ListGroup<Item>[], limit: number): Line<Item>[] {
+  const lines: Line<Item>[] = [];
+  groups.forEach(({ title, total, items }, index) => {
+    const shown = items.slice(0, Math.max(0, limit - lines.length));
+    if (title && shown.length > 0)
+      lines.push({ kind: 'heading', key: `heading ${index}`, title, total });
+    shown.forEach((item, place) =>
+      lines.push({ kind: 'item', item, isFirst: place === 0, isLast: place === items.length - 1 }),
+    );
+  });
   return lines;
 }
 
@@ -56,10 +59,13 @@ export function GroupedList<Item>({
   renderItem,
   header,
   empty,
-  onNearEnd,
+  paging,
 }: GroupedListProps<Item>) {
   const card = useCardStyles();
-  const lines = groups.flatMap(linesOf);
+  const navigation = useNavigation();
+  const ownPaging = usePaging();
+  const { rowLimit, showMore } = paging ?? ownPaging;
+  const lines = linesOf(groups, rowLimit);
 
   return (
     <FlashList
@@ -86,8 +92,9 @@ export function GroupedList<Item>({
       }
       ListHeaderComponent={header ? <View style={styles.header}>{header}</View> : null}
       ListEmptyComponent={empty}
-      onEndReached={() => onNearEnd?.(lines.length)}
-      onEndReachedThreshold={1}
+      // A list that is out of sight has no height, and so is always at its end.
+      onEndReached={() => lines.length >= rowLimit && navigation.isFocused() && showMore()}
+      onEndReachedThreshold={0.3}
       {...usePullToSync()}
       keyboardShouldPersistTaps="handled"
       // Holding a row in place would hide new ones above it after a sort or a save.

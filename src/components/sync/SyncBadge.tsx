@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useTranslation } from 'react-i18next';
+import { useWords } from '../../hooks/useWords';
 import { useAppSelector } from '../../hooks/useWorkspace';
 import { selectFailedMarks, selectLink } from '../../store/syncSlice';
 import { type ButtonLook, Pill } from '../Button';
@@ -7,7 +7,7 @@ import type { IconName } from '../Icon';
 import { Stack } from '../layout';
 
 export function useSyncSummary(): { label: string; icon: IconName; look: ButtonLook } {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const pendingCount = useAppSelector(({ sync }) => sync.queue.length);
   const failedCount = useAppSelector((state) => selectFailedMarks(state).length);
   const isCaughtUp = useAppSelector(({ sync }) => sync.lastResult === 'synced');

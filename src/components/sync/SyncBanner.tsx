@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { useWords } from '../../hooks/useWords';
 import { useAppDispatch, useAppSelector } from '../../hooks/useWorkspace';
 import { damageNoted } from '../../store/sessionSlice';
 import { selectLink } from '../../store/syncSlice';
@@ -37,7 +37,7 @@ function Banner({ tone, text, action }: BannerProps) {
 
 /** Says when the phone is cut off from the cloud, and when it has caught up again. */
 export function SyncBanner() {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const navigation = useNavigation();
   const dispatch = useAppDispatch();
   const link = useAppSelector(selectLink);

@@ -1,13 +1,13 @@
-import { useTranslation } from 'react-i18next';
 import { Screen, ScrollBody } from '../../components/Screen';
 import { Text } from '../../components/Text';
+import { useWords } from '../../hooks/useWords';
 import { useAppDispatch } from '../../hooks/useWorkspace';
 import { createAccount } from '../../store/sessionThunks';
 import { EmailField, PasswordField, SubmitButton } from './accountFields';
 import { useAccountForm } from './useAccountForm';
 
 export function CreateAccountScreen() {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const dispatch = useAppDispatch();
   const form = useAccountForm({
     password: 'new',

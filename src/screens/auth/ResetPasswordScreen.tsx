@@ -1,15 +1,15 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Notice } from '../../components/Notice';
 import { Screen, ScrollBody } from '../../components/Screen';
 import { Text } from '../../components/Text';
+import { useWords } from '../../hooks/useWords';
 import { useWorkspace } from '../../hooks/useWorkspace';
 import type { ScreenProps } from '../../navigation/routes';
 import { EmailField, SubmitButton } from './accountFields';
 import { useAccountForm } from './useAccountForm';
 
 export function ResetPasswordScreen({ route }: ScreenProps<'ResetPassword'>) {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const { auth } = useWorkspace().services;
   const [sentTo, setSentTo] = useState('');
   const form = useAccountForm({

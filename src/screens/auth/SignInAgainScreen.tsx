@@ -1,8 +1,8 @@
-import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
 import { ChoiceBox, FieldFrame } from '../../components/fields/Field';
 import { Screen, ScrollBody } from '../../components/Screen';
 import { Text } from '../../components/Text';
+import { useWords } from '../../hooks/useWords';
 import { useAppDispatch, useAppSelector } from '../../hooks/useWorkspace';
 import type { ScreenProps } from '../../navigation/routes';
 import { selectAccount } from '../../store/sessionSlice';
@@ -11,7 +11,7 @@ import { PasswordField, SubmitButton } from './accountFields';
 import { useAccountForm } from './useAccountForm';
 
 export function SignInAgainScreen({ navigation }: ScreenProps<'SignInAgain'>) {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const dispatch = useAppDispatch();
   const form = useAccountForm({
     email: useAppSelector(selectAccount)?.email,

@@ -1,13 +1,13 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Button, type ButtonLook, IconButton } from '../../components/Button';
 import { TextField } from '../../components/fields/TextField';
 import { useBoxStyles } from '../../components/InputBox';
 import { Notice } from '../../components/Notice';
+import { useWords } from '../../hooks/useWords';
 import type { AccountForm } from './useAccountForm';
 
 export function EmailField({ form }: { form: AccountForm }) {
-  const { t } = useTranslation();
+  const { t } = useWords();
   return (
     <TextField
       control={form.control}
@@ -22,7 +22,7 @@ export function EmailField({ form }: { form: AccountForm }) {
 }
 
 export function PasswordField({ form, isNew }: { form: AccountForm; isNew?: boolean }) {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const [isShown, setIsShown] = useState(false);
   return (
     <TextField

@@ -1,9 +1,9 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import * as z from 'zod/mini';
 import { foldText } from '../../domain/text';
 import { useOneAtATime } from '../../hooks/useOneAtATime';
+import { useWords } from '../../hooks/useWords';
 import { AuthError } from '../../services/firebase/types';
 import type { Credentials } from '../../store/sessionThunks';
 
@@ -27,7 +27,7 @@ interface AccountFormOptions {
 }
 
 export function useAccountForm(options: AccountFormOptions) {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const { run, isBusy } = useOneAtATime();
   const form = useForm({
     resolver: zodResolver(z.object({ email, password: PASSWORDS[options.password] })),

@@ -17,7 +17,7 @@ import { CASH_KINDS, cashBookOf, cashSummaryOf } from '../../domain/queries/cash
 import { DEPOSIT_METHODS } from '../../domain/records/schema';
 import { useFilter } from '../../hooks/useFilter';
 import { useMarket } from '../../hooks/useMarket';
-import { useRowLimit } from '../../hooks/useRowLimit';
+import { usePaging } from '../../hooks/usePaging';
 import { useWords } from '../../hooks/useWords';
 import { useBook, useToday } from '../../hooks/useWorkspace';
 import { CountBag } from './CountBag';
@@ -33,7 +33,7 @@ export function CashScreen() {
     choose,
     filter: { range },
   } = useFilter({ dates: 'today' });
-  const { rowLimit, showMore } = useRowLimit();
+  const paging = usePaging();
   /** A kind of entry, or the id of the SR whose cash is shown. */
   const [shown, setShown] = useState<string | null>(null);
   const [text, setText] = useState<string>();
@@ -41,8 +41,12 @@ export function CashScreen() {
   const summary = cashSummaryOf(book, { marketId, range });
   const days = useMemo(() => {
     const kind = CASH_KINDS.find((option) => option === shown);
-    return cashBookOf(book, { marketId, range, kind, srId: kind ? null : shown, text }, rowLimit);
-  }, [book, marketId, range, shown, text, rowLimit]);
+    return cashBookOf(
+      book,
+      { marketId, range, kind, srId: kind ? null : shown, text },
+      paging.rowLimit,
+    );
+  }, [book, marketId, range, shown, text, paging.rowLimit]);
 
   const header = (
     <>
@@ -137,7 +141,7 @@ export function CashScreen() {
             status={{ text: t('cash.balanceAfter', { amount: money(balanceAfter) }) }}
           />
         )}
-        onNearEnd={showMore}
+        paging={paging}
         header={header}
         empty={
           <EmptyState

@@ -14,7 +14,7 @@ import type { Entry } from '../../domain/book/entries';
 import { historyOf } from '../../domain/queries/history';
 import { ageOf } from '../../domain/queries/outstanding';
 import { useFilter } from '../../hooks/useFilter';
-import { useRowLimit } from '../../hooks/useRowLimit';
+import { usePaging } from '../../hooks/usePaging';
 import { useWords } from '../../hooks/useWords';
 import { useBook, useToday } from '../../hooks/useWorkspace';
 import { FORM_ROUTES, type ScreenProps } from '../../navigation/routes';
@@ -28,13 +28,13 @@ export function HistoryScreen({ route, navigation }: ScreenProps<'History'>) {
   const book = useBook();
   const today = useToday();
   const { choice, choose, filter } = useFilter(route.params.filter);
-  const { rowLimit, showMore } = useRowLimit();
+  const paging = usePaging();
   const [search, setSearch] = useState('');
   // A search over years reads every entry, and must not hold up the typing.
   const text = useDeferredValue(search);
   const history = useMemo(
-    () => historyOf(book, kind, { ...filter, text }, rowLimit),
-    [book, kind, filter, text, rowLimit],
+    () => historyOf(book, kind, { ...filter, text }, paging.rowLimit),
+    [book, kind, filter, text, paging.rowLimit],
   );
   const money = kind === 'fund' ? words.signedMoney : words.money;
   const asOf = filter.range.to < today ? filter.range.to : today;
@@ -76,7 +76,7 @@ export function HistoryScreen({ route, navigation }: ScreenProps<'History'>) {
         renderItem={({ entry, amount }) => (
           <EntryRow entry={entry} amount={money(amount)} status={statusOf(entry)} />
         )}
-        onNearEnd={showMore}
+        paging={paging}
         header={
           <>
             <HeroCard>

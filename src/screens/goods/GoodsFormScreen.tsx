@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import * as z from 'zod/mini';
 import { AmountField } from '../../components/fields/AmountField';
 import { DateField } from '../../components/fields/DateField';
@@ -10,13 +9,14 @@ import { soleIdOf } from '../../domain/queries/likelyParties';
 import { typedFields } from '../../domain/records/validation';
 import { useMarket } from '../../hooks/useMarket';
 import { useRecordForm } from '../../hooks/useRecordForm';
+import { useWords } from '../../hooks/useWords';
 import { useBook, useToday } from '../../hooks/useWorkspace';
 import type { ScreenProps } from '../../navigation/routes';
 
 const schema = z.object(typedFields('goodsReceipt'));
 
 export function GoodsFormScreen({ route }: ScreenProps<'GoodsForm'>) {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const id = route.params?.id;
   const form = useRecordForm({
     type: 'goodsReceipt',

@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import * as z from 'zod/mini';
 import { AmountField } from '../../components/fields/AmountField';
 import { DateField } from '../../components/fields/DateField';
@@ -10,13 +9,14 @@ import { addReturn, editReturn } from '../../domain/commands/goods';
 import { likelySrOf } from '../../domain/queries/likelyParties';
 import { typedFields } from '../../domain/records/validation';
 import { useRecordForm } from '../../hooks/useRecordForm';
+import { useWords } from '../../hooks/useWords';
 import { useBook, useToday } from '../../hooks/useWorkspace';
 import type { ScreenProps } from '../../navigation/routes';
 
 const schema = z.omit(z.object(typedFields('return')), { marketId: true });
 
 export function ReturnFormScreen({ route }: ScreenProps<'ReturnForm'>) {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const book = useBook();
   const { id, shopId = '', srId = likelySrOf(book, shopId) } = route.params ?? {};
   const form = useRecordForm({

@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import * as z from 'zod/mini';
 import { AmountField } from '../../components/fields/AmountField';
 import { DateField } from '../../components/fields/DateField';
@@ -10,13 +9,14 @@ import { addTransfer, editTransfer } from '../../domain/commands/goods';
 import { typedFields } from '../../domain/records/validation';
 import { useMarket } from '../../hooks/useMarket';
 import { useRecordForm } from '../../hooks/useRecordForm';
+import { useWords } from '../../hooks/useWords';
 import { useToday } from '../../hooks/useWorkspace';
 import type { ScreenProps } from '../../navigation/routes';
 
 const schema = z.object(typedFields('marketTransfer'));
 
 export function TransferFormScreen({ route }: ScreenProps<'TransferForm'>) {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const { markets, formMarketId } = useMarket();
   const [other, third] = markets.filter(({ id }) => id !== formMarketId);
   const form = useRecordForm({

@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import * as z from 'zod/mini';
 import { Button } from '../../components/Button';
 import { TextField } from '../../components/fields/TextField';
@@ -8,13 +7,14 @@ import { addMarket, editMarket } from '../../domain/commands/parties';
 import { typedFields } from '../../domain/records/validation';
 import { useAction } from '../../hooks/useCommands';
 import { useRecordForm } from '../../hooks/useRecordForm';
+import { useWords } from '../../hooks/useWords';
 import { useBook } from '../../hooks/useWorkspace';
 import type { ScreenProps } from '../../navigation/routes';
 
 const schema = z.object({ name: typedFields('market').name });
 
 export function MarketFormScreen({ route, navigation }: ScreenProps<'MarketForm'>) {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const act = useAction();
   const { id, name = '' } = route.params ?? {};
   const market = useBook().find('market', id);

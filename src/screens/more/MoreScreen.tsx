@@ -1,10 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
-import { useTranslation } from 'react-i18next';
 import { RowCard } from '../../components/Card';
 import { ENTRY_ICONS } from '../../components/lists/entryWords';
 import { Row } from '../../components/lists/Row';
 import { SectionHeading } from '../../components/lists/SectionHeading';
 import { Screen, ScrollBody } from '../../components/Screen';
+import { useWords } from '../../hooks/useWords';
 import { HISTORIES } from '../entries/histories';
 
 const PLACES = [
@@ -27,7 +27,7 @@ const LISTED_HISTORIES = [
 
 export function MoreScreen() {
   const navigation = useNavigation();
-  const { t } = useTranslation();
+  const { t } = useWords();
   return (
     <Screen kind="tab" title={t('more.title')}>
       <ScrollBody>

@@ -1,14 +1,14 @@
 import { useNavigation } from '@react-navigation/native';
-import { useTranslation } from 'react-i18next';
 import { showToast } from '../../components/AppToast';
 import { Pill } from '../../components/Button';
 import type { Shop, Sr } from '../../domain/records/schema';
+import { useWords } from '../../hooks/useWords';
 import { useDevice } from '../../hooks/useWorkspace';
 
 /** Call and Statement, which a shop and an SR share. */
 export function ContactTools({ party: { id, phone } }: { party: Shop | Sr }) {
   const navigation = useNavigation();
-  const { t } = useTranslation();
+  const { t } = useWords();
   const device = useDevice();
 
   async function call(number: string) {

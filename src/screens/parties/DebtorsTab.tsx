@@ -18,7 +18,6 @@ import {
 } from '../../domain/queries/outstanding';
 import { partyMatcher } from '../../domain/queries/search';
 import { useMarket } from '../../hooks/useMarket';
-import { useRowLimit } from '../../hooks/useRowLimit';
 import { useWords } from '../../hooks/useWords';
 import { useBook, useToday } from '../../hooks/useWorkspace';
 import { FORM_ROUTES } from '../../navigation/routes';
@@ -33,7 +32,6 @@ function DebtorsTab({ type }: { type: 'shop' | 'sr' }) {
   const book = useBook();
   const today = useToday();
   const { marketId } = useMarket();
-  const { rowLimit, showMore } = useRowLimit();
   const [search, setSearch] = useState('');
   const [order, setOrder] = useState<DebtorOrder>('amount');
 
@@ -48,7 +46,7 @@ function DebtorsTab({ type }: { type: 'shop' | 'sr' }) {
     ([teamId, items]) => ({
       title: book.nameOf(teamId),
       total: totalOf(items),
-      items: teamId ? items : items.slice(0, rowLimit),
+      items,
     }),
   );
   const add = () =>
@@ -69,7 +67,6 @@ function DebtorsTab({ type }: { type: 'shop' | 'sr' }) {
         groups={groups}
         keyOf={({ party }) => party.id}
         renderItem={(debtor) => <DebtorRow {...debtor} />}
-        onNearEnd={showMore}
         header={
           all.length > 0 && (
             <>

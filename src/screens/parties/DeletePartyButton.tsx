@@ -1,8 +1,8 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
-import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
 import type { Shop, Sr, Team } from '../../domain/records/schema';
 import { useDelete } from '../../hooks/useCommands';
+import { useWords } from '../../hooks/useWords';
 
 /** On a party's form, which opens over the party's own screen; a delete leaves both. */
 export function DeletePartyButton({
@@ -13,7 +13,7 @@ export function DeletePartyButton({
   form: { allowLeaving(): void };
 }) {
   const navigation = useNavigation();
-  const { t } = useTranslation();
+  const { t } = useWords();
   const askToDelete = useDelete();
 
   function leave() {

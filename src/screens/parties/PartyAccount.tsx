@@ -18,7 +18,7 @@ import {
   partyListOf,
 } from '../../domain/queries/partyEntries';
 import type { Shop, Sr } from '../../domain/records/schema';
-import { useRowLimit } from '../../hooks/useRowLimit';
+import { usePaging } from '../../hooks/usePaging';
 import { useWords } from '../../hooks/useWords';
 import { useBook, useToday } from '../../hooks/useWorkspace';
 import { FORM_ROUTES } from '../../navigation/routes';
@@ -39,15 +39,15 @@ export function PartyAccount({ party, about, tools }: PartyAccountProps) {
   const { t, money } = useWords();
   const book = useBook();
   const today = useToday();
-  const { rowLimit, showMore } = useRowLimit();
+  const paging = usePaging();
   const [list, setList] = useState<PartyList>('due');
 
   const { type, id } = party;
   const owner = ownerOf(party);
   const dues = book.openDues(owner);
   const entries = useMemo(
-    () => partyListOf(book, party, list, rowLimit),
-    [book, party, list, rowLimit],
+    () => partyListOf(book, party, list, paging.rowLimit),
+    [book, party, list, paging.rowLimit],
   );
 
   const header = (
@@ -117,7 +117,7 @@ export function PartyAccount({ party, about, tools }: PartyAccountProps) {
         groups={[{ items: entries }]}
         keyOf={(entry) => entry.id}
         renderItem={(entry) => <PartyEntryRow entry={entry} list={list} of={type} />}
-        onNearEnd={showMore}
+        paging={paging}
         header={header}
         empty={
           <EmptyState

@@ -12,7 +12,6 @@ import { Text } from '../../components/Text';
 import { kindOf } from '../../domain/book/entries';
 import { statementOf } from '../../domain/queries/statement';
 import { useFilter } from '../../hooks/useFilter';
-import { useRowLimit } from '../../hooks/useRowLimit';
 import { useShareText } from '../../hooks/useShareText';
 import { useWords } from '../../hooks/useWords';
 import { useBook } from '../../hooks/useWorkspace';
@@ -25,7 +24,6 @@ export function StatementScreen({ route }: ScreenProps<'Statement'>) {
   const { t, money, signedMoney, shortDay } = words;
   const book = useBook();
   const share = useShareText();
-  const { rowLimit, showMore } = useRowLimit();
   const {
     choice,
     choose,
@@ -47,9 +45,8 @@ export function StatementScreen({ route }: ScreenProps<'Statement'>) {
       }
     >
       <GroupedList
-        groups={[{ title: t('statement.lines'), items: statement.lines.slice(0, rowLimit) }]}
+        groups={[{ title: t('statement.lines'), items: statement.lines }]}
         keyOf={({ entry }) => entry.id}
-        onNearEnd={showMore}
         renderItem={({ entry, change, balance }) => (
           <EntryRow
             entry={entry}

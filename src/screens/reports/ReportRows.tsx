@@ -10,7 +10,6 @@ import {
   type ReportTable,
   type Term,
 } from '../../domain/reports/report';
-import { useRowLimit } from '../../hooks/useRowLimit';
 import { useWords, type Words } from '../../hooks/useWords';
 import { dotted } from '../../i18n/formats';
 import { space } from '../../theme/tokens';
@@ -62,7 +61,6 @@ function ReportLine({
 
 export function ReportRows({ table: { rows, layout } }: { table: ReportTable }) {
   const { t } = useWords();
-  const { rowLimit, showMore } = useRowLimit();
   return (
     <>
       <Inline style={styles.columns}>
@@ -80,10 +78,9 @@ export function ReportRows({ table: { rows, layout } }: { table: ReportTable }) 
         ))}
       </Inline>
       <GroupedList
-        groups={[{ items: rows.slice(0, rowLimit) }]}
+        groups={[{ items: rows }]}
         keyOf={({ id }) => id}
         renderItem={(row) => <ReportLine row={row} layout={layout} />}
-        onNearEnd={showMore}
         empty={null}
       />
     </>

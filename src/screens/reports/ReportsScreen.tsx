@@ -1,9 +1,9 @@
-import { useTranslation } from 'react-i18next';
 import { RowCard } from '../../components/Card';
 import type { IconName } from '../../components/Icon';
 import { Row } from '../../components/lists/Row';
 import { Screen, ScrollBody } from '../../components/Screen';
 import { REPORT_NAMES, type ReportName } from '../../domain/reports/catalogue';
+import { useWords } from '../../hooks/useWords';
 import type { ScreenProps } from '../../navigation/routes';
 
 const ICONS: Record<ReportName, IconName> = {
@@ -20,7 +20,7 @@ const ICONS: Record<ReportName, IconName> = {
 };
 
 export function ReportsScreen({ navigation }: ScreenProps<'Reports'>) {
-  const { t } = useTranslation();
+  const { t } = useWords();
   return (
     <Screen title={t('reports.title')}>
       <ScrollBody>

@@ -1,5 +1,4 @@
 import { useRef, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import type { View } from 'react-native';
 import { captureRef } from 'react-native-view-shot';
 import { showToast } from '../../components/AppToast';
@@ -9,6 +8,7 @@ import { csvOf } from '../../domain/reports/csv';
 import type { ReportTable } from '../../domain/reports/report';
 import { ALL_TIME, type DayRange } from '../../domain/time/days';
 import { useOneAtATime } from '../../hooks/useOneAtATime';
+import { useWords } from '../../hooks/useWords';
 import { useDevice } from '../../hooks/useWorkspace';
 import type { ExportFile } from '../../services/device/types';
 
@@ -20,7 +20,7 @@ function fileNameOf(report: ReportName, { from, to }: DayRange, format: ExportFo
 }
 
 export function useReportExport(report: ReportName, range: DayRange) {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const device = useDevice();
   const { run, isBusy } = useOneAtATime();
   const [lastFormat, setLastFormat] = useState<ExportFormat>();

@@ -1,7 +1,7 @@
-import { useTranslation } from 'react-i18next';
 import { ChoiceBox, FieldFrame } from '../../components/fields/Field';
 import { Picker } from '../../components/Picker';
 import { CURRENCY_CODES, type CurrencyCode, currencyOf } from '../../domain/money/currencies';
+import { useWords } from '../../hooks/useWords';
 
 interface CurrencyPickerProps {
   readonly value: CurrencyCode;
@@ -10,7 +10,7 @@ interface CurrencyPickerProps {
 }
 
 export function CurrencyPicker({ hint, ...choice }: CurrencyPickerProps) {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const label = t('settings.currency');
   const optionOf = (code: CurrencyCode) => ({
     value: code,

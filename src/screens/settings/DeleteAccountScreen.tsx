@@ -1,10 +1,10 @@
-import { useTranslation } from 'react-i18next';
 import { showToast } from '../../components/AppToast';
 import { Button } from '../../components/Button';
 import { useConfirm } from '../../components/ConfirmDialog';
 import { Notice } from '../../components/Notice';
 import { Screen, ScrollBody } from '../../components/Screen';
 import { Text } from '../../components/Text';
+import { useWords } from '../../hooks/useWords';
 import { useAppDispatch, useAppSelector } from '../../hooks/useWorkspace';
 import { selectAccount } from '../../store/sessionSlice';
 import { deleteAccount, removeFromPhone } from '../../store/sessionThunks';
@@ -13,7 +13,7 @@ import { PasswordField, SubmitButton } from '../auth/accountFields';
 import { useAccountForm } from '../auth/useAccountForm';
 
 export function DeleteAccountScreen() {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const dispatch = useAppDispatch();
   const confirm = useConfirm();
   const account = useAppSelector(selectAccount);

@@ -1,6 +1,5 @@
 import { useState } from 'react';
 import type { FieldValues } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import * as z from 'zod/mini';
 import { Button, IconButton } from '../../components/Button';
 import { type FieldProps, useField } from '../../components/fields/Field';
@@ -9,6 +8,7 @@ import { useBoxStyles } from '../../components/InputBox';
 import { Notice } from '../../components/Notice';
 import { formatPin, parsePin } from '../../domain/pins';
 import { useOneAtATime } from '../../hooks/useOneAtATime';
+import { useWords } from '../../hooks/useWords';
 import { useDevice } from '../../hooks/useWorkspace';
 
 export const typedPin = z.pipe(
@@ -24,7 +24,7 @@ export const typedPin = z.pipe(
 export function PinField<Typed extends FieldValues, Values>(
   field: Omit<FieldProps<Typed, Values>, 'label'>,
 ) {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const device = useDevice();
   const { run, isBusy } = useOneAtATime();
   const { value, onChange } = useField(field);

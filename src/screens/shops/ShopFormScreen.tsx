@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import * as z from 'zod/mini';
 import { PartyField } from '../../components/fields/PartyField';
 import { TextField } from '../../components/fields/TextField';
@@ -8,6 +7,7 @@ import { formatPin, pinOf } from '../../domain/pins';
 import { typedFields } from '../../domain/records/validation';
 import { useMarket } from '../../hooks/useMarket';
 import { useRecordForm } from '../../hooks/useRecordForm';
+import { useWords } from '../../hooks/useWords';
 import { useBook } from '../../hooks/useWorkspace';
 import type { ScreenProps } from '../../navigation/routes';
 import { DeletePartyButton } from '../parties/DeletePartyButton';
@@ -19,7 +19,7 @@ const schema = z.omit(z.object({ ...typedFields('shop'), pin: typedPin }), {
 });
 
 export function ShopFormScreen({ route }: ScreenProps<'ShopForm'>) {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const { id, name = '' } = route.params ?? {};
   const shop = useBook().find('shop', id);
   const savedPin = shop && pinOf(shop);

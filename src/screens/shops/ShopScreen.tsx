@@ -1,10 +1,10 @@
-import { useTranslation } from 'react-i18next';
 import { showToast } from '../../components/AppToast';
 import { Pill } from '../../components/Button';
 import { useConfirm } from '../../components/ConfirmDialog';
 import { GoneScreen } from '../../components/Screen';
 import { formatPin, pinOf } from '../../domain/pins';
 import type { Shop } from '../../domain/records/schema';
+import { useWords } from '../../hooks/useWords';
 import { useBook, useDevice } from '../../hooks/useWorkspace';
 import { dotted } from '../../i18n/formats';
 import type { ScreenProps } from '../../navigation/routes';
@@ -12,7 +12,7 @@ import { ContactTools } from '../parties/ContactTools';
 import { PartyAccount } from '../parties/PartyAccount';
 
 export function ShopScreen({ route, navigation }: ScreenProps<'Shop'>) {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const book = useBook();
   const device = useDevice();
   const confirm = useConfirm();

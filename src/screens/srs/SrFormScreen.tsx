@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import * as z from 'zod/mini';
 import { PartyField } from '../../components/fields/PartyField';
 import { TextField } from '../../components/fields/TextField';
@@ -7,6 +6,7 @@ import { addSr, editSr } from '../../domain/commands/parties';
 import { soleIdOf } from '../../domain/queries/likelyParties';
 import { typedFields } from '../../domain/records/validation';
 import { useRecordForm } from '../../hooks/useRecordForm';
+import { useWords } from '../../hooks/useWords';
 import { useBook } from '../../hooks/useWorkspace';
 import type { ScreenProps } from '../../navigation/routes';
 import { DeletePartyButton } from '../parties/DeletePartyButton';
@@ -14,7 +14,7 @@ import { DeletePartyButton } from '../parties/DeletePartyButton';
 const schema = z.object(typedFields('sr'));
 
 export function SrFormScreen({ route }: ScreenProps<'SrForm'>) {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const book = useBook();
   const { id, name = '', teamId = soleIdOf(book, 'team') } = route.params ?? {};
   const sr = book.find('sr', id);

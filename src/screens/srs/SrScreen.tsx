@@ -1,6 +1,6 @@
-import { useTranslation } from 'react-i18next';
 import { Pill } from '../../components/Button';
 import { GoneScreen } from '../../components/Screen';
+import { useWords } from '../../hooks/useWords';
 import { useBook } from '../../hooks/useWorkspace';
 import { dotted } from '../../i18n/formats';
 import type { ScreenProps } from '../../navigation/routes';
@@ -8,7 +8,7 @@ import { ContactTools } from '../parties/ContactTools';
 import { PartyAccount } from '../parties/PartyAccount';
 
 export function SrScreen({ route, navigation }: ScreenProps<'Sr'>) {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const book = useBook();
   const sr = book.find('sr', route.params.id);
   if (!sr) return <GoneScreen />;

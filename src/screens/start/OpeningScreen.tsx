@@ -1,11 +1,11 @@
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Text } from '../../components/Text';
+import { useWords } from '../../hooks/useWords';
 import { radius, space } from '../../theme/tokens';
 import { themedStyles } from '../../theme/useTheme';
 
 export function OpeningScreen({ fractionRead }: { fractionRead: number }) {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const styles = useStyles();
   const percent = Math.round(fractionRead * 100);
   return (

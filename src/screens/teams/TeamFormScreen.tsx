@@ -1,10 +1,10 @@
-import { useTranslation } from 'react-i18next';
 import * as z from 'zod/mini';
 import { TextField } from '../../components/fields/TextField';
 import { FormScreen } from '../../components/FormScreen';
 import { addTeam, editTeam } from '../../domain/commands/parties';
 import { typedFields } from '../../domain/records/validation';
 import { useRecordForm } from '../../hooks/useRecordForm';
+import { useWords } from '../../hooks/useWords';
 import { useBook } from '../../hooks/useWorkspace';
 import type { ScreenProps } from '../../navigation/routes';
 import { DeletePartyButton } from '../parties/DeletePartyButton';
@@ -12,7 +12,7 @@ import { DeletePartyButton } from '../parties/DeletePartyButton';
 const schema = z.object(typedFields('team'));
 
 export function TeamFormScreen({ route }: ScreenProps<'TeamForm'>) {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const { id, name = '' } = route.params ?? {};
   const team = useBook().find('team', id);
   const form = useRecordForm({

@@ -1,3 +1,4 @@
+import { inRuns } from '../../domain/lists';
 import { type BookRecord, RECORD_TYPES } from '../../domain/records/schema';
 import { byEntryOrder } from '../../domain/records/stamps';
 import type { BookStore } from '../storage/BookStore';
@@ -6,6 +7,7 @@ import { withOwnCommit } from './bookmark';
 import { type Cloud, CloudError } from './cloud';
 
 export const BATCH_SIZE = 50;
+const COMMITS_AT_ONCE = 4;
 /** A refusal and a race with another phone look the same, so each gets a few tries. */
 const MERGE_ATTEMPTS = 3;
 
@@ -19,11 +21,18 @@ interface Upload {
 /** Resolves to false if other phones' writes kept some record from going up. */
 export async function push(store: BookStore, cloud: Cloud, queue: readonly PendingMark[]) {
   let isComplete = true;
-  for (const commit of inCommits(uploadsOf(store, queue))) {
-    if (!commit[0]?.isEdited && (await pushUnread(store, cloud, commit))) continue;
+  async function send(commit: readonly Upload[]) {
+    if (!commit[0]?.isEdited && (await pushUnread(store, cloud, commit))) return;
     for (const upload of commit) {
       if (!(await pushMerged(store, cloud, upload))) isComplete = false;
     }
+  }
+  const commits = inRuns(uploadsOf(store, queue), canShareCommit);
+  for (const together of inRuns(commits, canTravelTogether)) {
+    const sending = together.map(send);
+    // No commit may still be under way when the sync ends.
+    await Promise.allSettled(sending);
+    await Promise.all(sending);
   }
   return isComplete;
 }
@@ -43,15 +52,15 @@ function uploadsOf(store: BookStore, queue: readonly PendingMark[]): Upload[] {
 }
 
 /** Records never edited share a commit; an edited one goes alone. */
-function inCommits(uploads: readonly Upload[]): Upload[][] {
-  const commits: Upload[][] = [];
-  for (const upload of uploads) {
-    const last = commits.at(-1);
-    if (last && !last[0]?.isEdited && !upload.isEdited && last.length < BATCH_SIZE)
-      last.push(upload);
-    else commits.push([upload]);
-  }
-  return commits;
+function canShareCommit(commit: readonly Upload[], next: Upload): boolean {
+  return commit.length < BATCH_SIZE && !commit[0]?.isEdited && !next.isEdited;
+}
+
+/** No record names another of its own type, so those may land in any order. */
+function canTravelTogether(commits: readonly Upload[][], next: Upload[]): boolean {
+  return (
+    commits.length < COMMITS_AT_ONCE && commits[0]?.[0]?.record.type === next.at(-1)?.record.type
+  );
 }
 
 /** Passes on every failure but the cloud's refusal of what was sent. */
