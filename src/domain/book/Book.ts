@@ -169,7 +169,7 @@ export class Book {
     return sum;
   }
 
-  /** Totals by the id of each shop or SR that has any entry. */
+  /** Totals by the id of each shop or SR with an entry. */
   totalsBy(party: 'shop' | 'sr', selection: Selection): Map<string, Totals> {
     const tallied = this.tally(selection, party === 'shop' ? 'other' : 'sr');
     return new Map([...tallied].map(([{ id }, totals]) => [id, totals]));

@@ -11,7 +11,7 @@ export interface Span {
   readonly parent: Span | null;
   /** In calendar order; a day has none. */
   readonly children: Span[];
-  /** Only a day has any. They are in no particular order. */
+  /** Only a day has lines, in no particular order. */
   readonly lines: Line[];
   /** By market; worked out on first use, and forgotten when a line within changes. */
   totals: TotalsByParty | null;

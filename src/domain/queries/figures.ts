@@ -8,6 +8,18 @@ export interface Scope extends Omit<Selection, 'types'> {
   readonly range: DayRange;
 }
 
+/** The dashboard's eight, in the order of its tiles. */
+export const INDICATORS = [
+  'received',
+  'collected',
+  'deposit',
+  'return',
+  'assigned',
+  'outstanding',
+  'fund',
+  'sold',
+] as const;
+
 export const soldOf = (totals: Totals) => totals.received - totals.return;
 export const unpaidOf = (totals: Totals) => totals.assigned - totals.applied;
 export const netCashOf = (totals: Totals) => totals.collected - totals.deposit;

@@ -1,16 +1,12 @@
 import { Stack } from '../../components/layout';
 import { TileRow } from '../../components/Tile';
-import type { Figures } from '../../domain/queries/figures';
+import { inRuns } from '../../domain/lists';
+import { type Figures, INDICATORS } from '../../domain/queries/figures';
 import type { HistoryKind } from '../../domain/queries/history';
 import type { Day } from '../../domain/time/days';
 import { useWords } from '../../hooks/useWords';
 
-const TILE_ROWS = [
-  ['received', 'collected'],
-  ['deposit', 'return'],
-  ['assigned', 'outstanding'],
-  ['fund', 'sold'],
-] as const;
+const TILE_ROWS = inRuns(INDICATORS, (row) => row.length < 2);
 
 interface IndicatorTilesProps {
   readonly figures: Figures;

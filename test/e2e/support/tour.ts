@@ -1,19 +1,10 @@
+import { INDICATORS } from '../../../src/domain/queries/figures';
 import { adminOf } from '../../../dev/emulators/admin';
 import { REPORT_NAMES } from '../../../src/domain/reports/catalogue';
 import { TEST_PORTS } from '../../support/ports';
 import { TestBook } from '../../support/TestBook';
 import { accountWith } from './phones';
 
-const TILES = [
-  'received',
-  'collected',
-  'deposit',
-  'return',
-  'assigned',
-  'outstanding',
-  'fund',
-  'sold',
-];
 const OTHER_FORMS = ['cashReceipt', 'goodsReceipt', 'return', 'marketTransfer'];
 const ROW_WITH_AMOUNT = /, .*[৳$]/;
 
@@ -132,7 +123,7 @@ export async function tourBook(app, visit) {
   for (const type of OTHER_FORMS) await peek(`form-${type}`, new RegExp(`^${t(`kind.${type}`)}$`));
   await app.tap(t('period.all'), 'radio');
   await visit('home-all-time');
-  for (const tile of TILES) await peek(`history-${tile}`, t(`figure.${tile}`));
+  for (const tile of INDICATORS) await peek(`history-${tile}`, t(`figure.${tile}`));
   await app.tap(t('period.day'), 'radio');
 
   await app.go(shops);
