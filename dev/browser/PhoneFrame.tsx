@@ -1,5 +1,6 @@
 import { type ReactNode, useEffect, useState } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
+import { WIDEST_PHONE } from '../../src/theme/tokens';
 
 /** A browser wants every modal named. A phone does not, so the dropdown library offers no way to. */
 function nameDialogByItsHeading({ target }: FocusEvent) {
@@ -38,6 +39,6 @@ export function PhoneFrame({ children }: { children: ReactNode }) {
 
 const styles = StyleSheet.create({
   desk: { flex: 1, alignItems: 'center', justifyContent: 'center', backgroundColor: '#cfc9bc' },
-  phone: { flex: 1, width: '100%', maxWidth: 430, overflow: 'hidden' },
+  phone: { flex: 1, width: '100%', maxWidth: WIDEST_PHONE, overflow: 'hidden' },
   note: { padding: 24, fontSize: 16, textAlign: 'center' },
 });

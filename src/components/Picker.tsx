@@ -4,7 +4,7 @@ import { Dropdown, type IDropdownRef } from 'react-native-element-dropdown';
 import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
 import { usePaging } from '../hooks/usePaging';
 import { useWords } from '../hooks/useWords';
-import { radius, space } from '../theme/tokens';
+import { radius, space, WIDEST_PHONE } from '../theme/tokens';
 import { themedStyles, useColors } from '../theme/useTheme';
 import { Button, IconButton } from './Button';
 import { Rule } from './Card';
@@ -159,6 +159,7 @@ const useStyles = themedStyles((colors) => ({
     bottom: 0,
     left: undefined,
     alignSelf: 'center',
+    maxWidth: WIDEST_PHONE,
     borderWidth: 0,
     borderTopLeftRadius: radius.sheet,
     borderTopRightRadius: radius.sheet,

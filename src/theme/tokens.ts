@@ -64,3 +64,4 @@ export const ageBandColors = ['#f5f3ee', '#e3b26f', '#e8945a', '#ef8271'];
 export const space = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32 };
 export const radius = { card: 14, hero: 16, sheet: 20, round: 999 };
 export const TOUCH_SIZE = 48;
+export const WIDEST_PHONE = 448;

@@ -7,7 +7,8 @@ delete Object.groupBy;
 delete Map.groupBy;
 for (const method of ['toSorted', 'toSpliced', 'toReversed']) delete Array.prototype[method];
 
-globalThis.RN$Bridgeless = true;
+// Without this hook the polyfill takes Jest for a debugger, and skips the native module.
+globalThis.nativeCallSyncHook = () => undefined;
 NativeModules.RNGetRandomValues = {
   getRandomBase64: (length) => randomBytes(length).toString('base64'),
 };

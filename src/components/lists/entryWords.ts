@@ -50,7 +50,7 @@ export function describeEntry(
     case 'cashReceipt':
       return { title: book.nameOf(entry.srId), subtitle: dotted(kind, remark) };
     case 'deposit':
-      return { title: kind, subtitle: remark || book.nameOf(entry.marketId) };
+      return { title: kind, subtitle: dotted(remark, book.nameOf(entry.marketId)) };
     case 'goodsReceipt':
       return { title: entry.allocationNo, subtitle: dotted(kind, book.nameOf(entry.teamId)) };
     case 'marketTransfer':
