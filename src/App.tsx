@@ -22,7 +22,9 @@ import { followCalendar } from './store/followCalendar';
 import { closeBook, startApp } from './store/sessionThunks';
 import { Workspace } from './store/Workspace';
 
-/** Android can mount the app again in one process, and the old book must close before it reopens. */
+/**
+ * Android can mount the app again in one process, and the old book must close before it reopens.
+ */
 const launches = new Map<Services, ReturnType<typeof takeTurns>>();
 
 export function App({ services }: { services: Services }) {

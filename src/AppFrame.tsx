@@ -50,7 +50,9 @@ export function AppFrame({ i18n, children }: { i18n: I18n; children: ReactNode }
   );
 }
 
-/** Edge to edge, Android no longer shrinks the window for the keyboard, so this makes room for it. */
+/**
+ * Edge to edge, Android no longer shrinks the window for the keyboard, so this makes room for it.
+ */
 function ClearOfSystemBars({ children }: { children: ReactNode }) {
   const styles = useStyles();
   // Each screen keeps clear of the home bar itself, and the keyboard covers that gap.

@@ -2,7 +2,9 @@ import { type ReactNode, useEffect, useState } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
 import { WIDEST_PHONE } from '../../src/theme/tokens';
 
-/** A browser wants every modal named. A phone does not, so the dropdown library offers no way to. */
+/**
+ * A browser wants every modal named. A phone does not, so the dropdown library offers no way to.
+ */
 function nameDialogByItsHeading({ target }: FocusEvent) {
   const dialog = (target as Element).closest('[aria-modal]:not([aria-label])');
   dialog?.setAttribute('aria-label', dialog.querySelector('[role=heading]')?.textContent ?? '');

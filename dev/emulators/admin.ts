@@ -17,7 +17,9 @@ export function adminOf(ports: Ports) {
   return { auth: getAuth(app), firestore: getFirestore(app) };
 }
 
-/** Makes an account whose cloud holds these records, as if a phone had uploaded them an hour ago. */
+/**
+ * Makes an account whose cloud holds these records, as if a phone had uploaded them an hour ago.
+ */
 export async function createAccountWith(
   ports: Ports,
   login: { email: string; password: string },

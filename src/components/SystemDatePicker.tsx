@@ -6,7 +6,9 @@ import { dateOf, dayOf } from '../domain/time/days';
 import type { DatePickerProps } from '../services/device/types';
 import { DayDialog } from './DayDialog';
 
-/** The picker throws on a minimum after the maximum, which another phone's clock can bring about. */
+/**
+ * The picker throws on a minimum after the maximum, which another phone's clock can bring about.
+ */
 function boundsOf({ earliest, latest }: DatePickerProps) {
   const isOrdered = earliest && (!latest || earliest <= latest);
   return {

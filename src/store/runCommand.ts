@@ -9,7 +9,8 @@ export type CommandOutcome =
 
 /**
  * Saves a command, unless it raises cautions other than those already confirmed: a pull may have
- * changed the book while the person read them. With null it only previews. Rejects if the write fails.
+ * changed the book while the person read them. With null it only previews.
+ * Rejects if the write fails.
  */
 export const runCommand =
   (command: Command, confirmed: readonly Caution[] | null): AppThunk<Promise<CommandOutcome>> =>

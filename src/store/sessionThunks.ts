@@ -18,7 +18,9 @@ export interface Credentials {
 const failureOf = (error: unknown) =>
   bookFailed(error instanceof OpenError ? error.failure : 'disk');
 
-/** Opens from the account noted on the phone. Firebase Auth can take a minute, so it is not asked. */
+/**
+ * Opens from the account noted on the phone. Firebase Auth can take a minute, so it is not asked.
+ */
 export const startApp =
   (): Task =>
   async (dispatch, _, { services: { storage, device } }) => {

@@ -1,10 +1,16 @@
 import { generateBook } from '../../dev/sample/generateBook';
+import { Random } from '../../dev/sample/Random';
+import { Book } from '../../src/domain/book/Book';
+import { decide } from '../../src/domain/commands/command';
 import { addMarket, addTeam, editMarket } from '../../src/domain/commands/parties';
 import { MAX_PAGE_BYTES } from '../../src/services/storage/Archive';
 import { BookStore, MAX_JOURNAL_VALUES } from '../../src/services/storage/BookStore';
 import { Vault } from '../../src/services/storage/Vault';
 import { MemoryStorage } from '../doubles/MemoryStorage';
 import { Phone } from '../doubles/Phone';
+import { commandFor } from '../scenarios/commands';
+import { QUESTIONS } from '../scenarios/questions';
+import { randomStep } from '../support/randomSteps';
 import { TestBook, TODAY } from '../support/TestBook';
 
 const records = generateBook({ seed: 1, size: 3600, lastDay: TODAY });
@@ -154,4 +160,27 @@ test('a compaction that fails leaves no pages behind', async () => {
   expect([...keysOf(phone, 'page'), ...keysOf(phone, 'checkpoint')]).toEqual([]);
   await phone.launch();
   expect(phone.book.recordCount).toBe(MAX_JOURNAL_VALUES);
+});
+
+test('edits to records on pages not yet read give the same book as edits in memory', async () => {
+  const random = new Random(2);
+  const phone = Object.assign(await Phone.start(), { newId: () => random.uuid() });
+  await phone.store.commit(() => ({ records }));
+  const inMemory = new Book();
+  inMemory.apply(records);
+  const look = (book) =>
+    QUESTIONS.look({ book, today: TODAY, pendingIds: [] }, { marketId: null }, (id) => id);
+
+  for (let step = 0; step < 200; step++) {
+    if (step % 5 === 0) await phone.store.close().then(() => phone.launch());
+    const command = commandFor(randomStep(inMemory, random, TODAY), (id) => id);
+    const expected = decide(command, inMemory, phone);
+    const { refusal, records: saved } = await phone.attempt(command);
+    expect([refusal, saved.length]).toEqual([expected.refusal, expected.records.length]);
+    inMemory.apply(saved);
+  }
+  expect([look(phone.book), phone.book.allStored()]).toEqual([
+    look(inMemory),
+    inMemory.allStored(),
+  ]);
 });

@@ -16,7 +16,9 @@ export interface FieldProps<Typed extends FieldValues, Values> {
   readonly label: string;
 }
 
-/** A form's field with its error in words: a refusal comes worded, a schema gives a problem's name. */
+/**
+ * A form's field with its error in words: a refusal comes worded, a schema gives a problem's name.
+ */
 export function useField<Typed extends FieldValues, Values>({
   control,
   name,

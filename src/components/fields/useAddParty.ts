@@ -6,7 +6,9 @@ import { useWorkspace } from '../../hooks/useWorkspace';
 import { FORM_ROUTES } from '../../navigation/routes';
 import type { AppState } from '../../store/createAppStore';
 
-/** A picker's Add button. The new record's form opens over this screen, and it comes back chosen. */
+/**
+ * A picker's Add button. The new record's form opens over this screen, and it comes back chosen.
+ */
 export function useAddParty(type: PartyType, onAdded: (id: string) => void) {
   const { t } = useWords();
   const navigation = useNavigation();

@@ -38,6 +38,7 @@ export class Book {
   /** As `apply`, for one batch of tables. */
   load(tables: readonly RecordTable[]): void {
     const seenStamp = this.lastEntryStamp;
+    const { partyCount } = this.directory;
     const linesOf = lineReader(tables[0]?.words ?? [], this.directory, this.timeline);
     for (const table of tables) {
       this.lastEntryStamp = Math.max(this.lastEntryStamp, table.outline.lastStamp);
@@ -50,7 +51,7 @@ export class Book {
         else if ('name' in record) this.directory.put(record);
       }
     }
-    this.ledger.settle();
+    this.ledger.settle(this.directory.partyCount > partyCount);
   }
 
   /** Looks at the book as it would be with these edits, and leaves it as it was. */
@@ -180,7 +181,9 @@ export class Book {
     return Array.from(this.timeline.days(range), ({ key }) => key);
   }
 
-  /** Newest day first, and unordered within a day. Read it at once: it walks the book as it goes. */
+  /**
+   * Newest day first, and unordered within a day. Read it at once: it walks the book as it goes.
+   */
   *days(selection: Selection): Generator<{ day: Day; entries: Entry[] }> {
     const isMeant = lineTest(selection, this.directory);
     for (const { key, lines } of this.timeline.days(selection.range ?? ALL_TIME)) {

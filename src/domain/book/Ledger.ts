@@ -13,15 +13,18 @@ export class Ledger {
   readonly allocations = new AllocationIndex();
   lineCount = 0;
   private readonly replays: SrReplay[] = [];
-  /** Live entries whose due, shop, SR or market has not been pulled yet. */
-  private readonly waiting = new Set<Line>();
+  /** Live entries whose shop, SR or market has not been pulled yet. */
+  private readonly awaitingParty = new Set<Line>();
+  private readonly awaitingDue = new Set<Line>();
   /** A collection from another phone can bring any of these back. */
   readonly deletedDues = new Set<Line>();
   /** Brought up to date only when read, as most dues of a book being opened are long paid. */
   private readonly open = new Set<Line>();
   private readonly perhapsOpened: Line[] = [];
 
-  /** Takes a table's entries in. Only one stamped up to `seenStamp` can replace one already here. */
+  /**
+   * Takes a table's entries in. Only one stamped up to `seenStamp` can replace one already here.
+   */
   put(table: RecordTable, read: readonly Line[], seenStamp: number): void {
     const lines =
       table.outline.firstStamp > seenStamp
@@ -33,8 +36,9 @@ export class Ledger {
   }
 
   /** Brings every balance up to date, after any number of tables and parties have been put. */
-  settle(): void {
-    for (const line of [...this.waiting]) this.change(line);
+  settle(hasNewParties: boolean): void {
+    for (const line of [...this.awaitingDue, ...(hasNewParties ? this.awaitingParty : [])])
+      this.change(line);
     for (const replay of this.replays) replay.play(this.perhapsOpened);
   }
 
@@ -63,7 +67,7 @@ export class Ledger {
     const isCollection = line.table.outline.type === 'collection';
     if (isCollection) this.withdrawCollection(line);
     else this.withdraw(line);
-    this.waiting.delete(line);
+    (isCollection ? this.awaitingDue : this.awaitingParty).delete(line);
     alter?.();
     (isCollection ? this.enterCollection : this.enter)(line);
   }
@@ -77,7 +81,7 @@ export class Ledger {
     sr.useCount += 1;
     other.useCount += 1;
     if (!market.isPulled || !sr.isPulled || !(other.isPulled || kind === 'goodsReceipt')) {
-      this.waiting.add(line);
+      this.awaitingParty.add(line);
       return;
     }
     countOn(line, line.dated);
@@ -100,7 +104,7 @@ export class Ledger {
     if (isDeleted(line)) return;
     const due = this.index.find(line.table.wordAt('dueId', line.row) as string, A_DUE);
     if (due?.kind !== 'due') {
-      this.waiting.add(line);
+      this.awaitingDue.add(line);
     } else if (isDeleted(due)) {
       // A deleted due lives or not by its collections.
       this.change(due, () => chain(line, due));

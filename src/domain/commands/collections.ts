@@ -44,7 +44,9 @@ export function createCollection(
   return created;
 }
 
-/** A settlement's cash receipt is an entry of its own, which a change to a collection leaves alone. */
+/**
+ * A settlement's cash receipt is an entry of its own, which a change to a collection leaves alone.
+ */
 export function cautionIfCashStays(draft: Draft, id: string): void {
   const payment = draft.book.entry(id);
   if (payment?.type !== 'collection') return;

@@ -48,7 +48,10 @@ export function parseAmount(typed: string): ParsedAmount {
   return amount > MAX_AMOUNT ? refused('amountTooLarge') : { ok: true, amount };
 }
 
-/** The dot of "Rs.50" ends an abbreviation and that of "$.50" is a decimal mark. Null if it may be either. */
+/**
+ * The dot of "Rs.50" ends an abbreviation and that of "$.50" is a decimal mark. Null if it may be
+ * either.
+ */
 function withoutSigns(text: string): string | null {
   const [leading = '', sign = '$'] = LEADING_SIGN.exec(text) ?? [];
   const rest = text.slice(leading.length).replace(TRAILING_SIGN, '');

@@ -27,7 +27,9 @@ export function dueBefore(book: Book, collectionId: string): OpenDue | undefined
 }
 
 export interface CollectionPlan extends Split {
-  /** One collection to make for each; the chosen due's is first, and holds what goes to the fund. */
+  /**
+   * One collection to make for each; the chosen due's is first, and holds what goes to the fund.
+   */
   readonly shares: readonly { readonly balance: OpenDue; readonly amount: number }[];
   readonly toOtherDues: number;
   /** What the shop owes the same SR on other dues, dated up to the collection; 0 with no excess. */

@@ -30,7 +30,9 @@ function overlapOf(a: DayRange, b: DayRange): DayRange {
 
 const RECENT_POINTS = { day: 7, all: 12 };
 
-/** A month's days or a year's months so far; for a day the week up to it, and for all time a year. */
+/**
+ * A month's days or a year's months so far; for a day the week up to it, and for all time a year.
+ */
 export function recentTrendOf(book: Book, marketId: string | null, period: Period, today: Day) {
   const unit: TrendUnit = period.unit === 'day' || period.unit === 'month' ? 'day' : 'month';
   const { to } = overlapOf(rangeOf(period), { from: today, to: today });

@@ -12,7 +12,9 @@ export function quantityIn(row: string, typed: string): number | null {
   return parsed.ok ? parsed.amount : null;
 }
 
-/** A count as it is typed. It outlives the sheet, so that closing that by accident loses nothing. */
+/**
+ * A count as it is typed. It outlives the sheet, so that closing that by accident loses nothing.
+ */
 export function useCashCount(saved: CashCount | null = null) {
   const { currency, number, typedMoney } = useWords();
   const [typed, setTyped] = useState<Record<string, string>>(() =>

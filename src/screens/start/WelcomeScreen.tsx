@@ -22,7 +22,9 @@ import { CurrencyPicker } from '../settings/CurrencyPicker';
 
 const schema = z.object({ name: typedFields('market').name });
 
-/** For a book with no market: waits for the first pull, and asks for one only if that brings none. */
+/**
+ * For a book with no market: waits for the first pull, and asks for one only if that brings none.
+ */
 export function WelcomeScreen() {
   const hasPulled = useAppSelector(({ sync }) => sync.lastSyncAtMs !== null);
   const [isWaiting, setIsWaiting] = useState(true);

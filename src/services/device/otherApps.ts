@@ -3,7 +3,9 @@ import { formatPin } from '../../domain/pins';
 import { asciiDigits } from '../../domain/text';
 import type { Destination } from './types';
 
-/** App schemes only: an https link always opens something, so it cannot tell that no maps app did. */
+/**
+ * App schemes only: an https link always opens something, so it cannot tell that no maps app did.
+ */
 function mapsLinksTo(destination: Destination): string[] {
   if ('address' in destination) {
     const query = encodeURIComponent(destination.address);

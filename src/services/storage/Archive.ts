@@ -13,7 +13,9 @@ const PAGE_RECORDS = 1400;
 /** A page may grow this far before it is cut, so that a late record makes no page of its own. */
 const MAX_PAGE_RECORDS = 1600;
 
-/** A run of records in entry order. Only their ids and order matter here, and those never change. */
+/**
+ * A run of records in entry order. Only their ids and order matter here, and those never change.
+ */
 export interface Page {
   readonly name: ValueName;
   readonly tables: readonly RecordTable[];

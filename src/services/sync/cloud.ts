@@ -34,7 +34,9 @@ export interface Cloud {
   readPulse(): Promise<Pulse>;
   /** One commit, unread, that also adds one to the pulse's counter for each type in it. */
   writeBatch(records: readonly BookRecord[]): Promise<void>;
-  /** One transaction, one attempt: read, merge, and write (moving the pulse) if anything differs. */
+  /**
+   * One transaction, one attempt: read, merge, and write (moving the pulse) if anything differs.
+   */
   mergeRecord(record: BookRecord): Promise<{ merged: BookRecord; wrote: boolean }>;
   /** Writes only the pulse's time, which tells a refused record from a refused account. */
   touchPulse(): Promise<void>;

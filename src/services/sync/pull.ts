@@ -9,7 +9,9 @@ export const PULL_PAGE_SIZE = 300;
 /** A server timestamp is its request's time, and its commit can show up to 270 s later. */
 const OVERLAP_MS = 5 * 60_000;
 
-/** Reads each type whose counter moved, parents first. Resolves to the pulse that it caught up with. */
+/**
+ * Reads each type whose counter moved, parents first. Resolves to the pulse that it caught up with.
+ */
 export async function pull(store: BookStore, cloud: Cloud): Promise<Pulse> {
   const pulse = await cloud.readPulse();
   for (const type of RECORD_TYPES) {
